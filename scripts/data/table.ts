@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import { relative } from 'node:path';
+import { parse } from 'csv-parse/sync';
+
+/** A fault in a table, worded for the person who edited it. */
+export class DataError extends Error {}
+
+export type Row<Column extends string> = Record<Column, string> & { fail(cause: string): never };
+
+interface ParsedLine {
+  record: string[];
+  info: { lines: number };
+}
+
+const tidy = (cell: string): string =>
+  cell
+    .normalize('NFC')
+    .replace(/[ \u00a0]+/g, ' ')
+    .trim();
+
+/** Reads a tab-separated table as an editor or a spreadsheet saves it. Columns are found by their header. */
+export function readTable<Column extends string>(file: string, columns: readonly Column[]): Row<Column>[] {
+  const failAt = (line: number, cause: string): never => {
+    throw new DataError(`${relative('.', file)}:${line}: ${cause}`);
+  };
+  const parsed = parse(readFileSync(file, 'utf8'), {
+    delimiter: '\t',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    bom: true,
+    info: true,
+    relax_quotes: true,
+    relax_column_count: true,
+    skip_records_with_error: true,
+    on_skip: (error) => failAt(Number(error?.lines), 'a quoted cell is not closed'),
+  }) as unknown as ParsedLine[];
+
+  const [header, ...lines] = parsed
+    .map(({ record, info }) => ({ cells: record.map(tidy), line: info.lines }))
+    .filter(({ cells }) => cells.some(Boolean));
+  const names = header?.cells.map((name) => name.toLowerCase()) ?? [];
+  if (columns.some((column) => !names.includes(column))) {
+    failAt(
+      header?.line ?? 1,
+      `the first row must name the columns ${columns.join(', ')}; save the file as tab-separated UTF-8`,
+    );
+  }
+
+  return lines.map(({ cells, line }) => {
+    const fail = (cause: string): never => failAt(line, cause);
+    if (cells.some((cell) => cell.includes('\ufffd'))) fail('this is not UTF-8; save the file as UTF-8');
+    if (cells.some((cell, index) => cell && !names[index]))
+      fail('a cell has no column; is there a stray tab?');
+    const entries = columns.map((column) => [column, cells[names.indexOf(column)] ?? '']);
+    return { ...Object.fromEntries(entries), fail };
+  });
+}
+
+export function wholeNumber<Column extends string>(row: Row<Column>, column: Column): number {
+  return /^\d+$/.test(row[column])
+    ? Number(row[column])
+    : row.fail(`${column} "${row[column]}" is not a whole number`);
+}
