@@ -1,0 +1,81 @@
+import type { BackupRecord, Credentials, Suggestion } from '../../contract/schemas';
+import type { Card } from '../domain/card';
+import type { Lexicon } from '../domain/lexicon';
+import type { MixUps } from '../domain/questions';
+import type { Random } from '../domain/random';
+import type { History, Session } from '../domain/session';
+import type { Surah } from '../domain/word';
+
+/** Small facts that must change in one transaction with the progress. */
+export interface Notes {
+  /** A restored profile, as JSON, that has not reached the profile's own storage yet. */
+  stagedProfile?: string;
+  /** The createdAt of the cloud record that this progress was last written to or restored from. */
+  syncedBackup?: string;
+}
+
+/** Each call is one transaction. */
+export interface ProgressStore {
+  loadCards(): Promise<Card[]>;
+  addSession(session: Session): Promise<void>;
+  /** Saves the session's newest answer with its card, and the session's counts and state. */
+  addAnswer(session: Session, card: Card): Promise<void>;
+  /** Marks active sessions abandoned, and deletes those without an answer. */
+  abandonSessions(): Promise<void>;
+  mixUpsOf(wordIds: number[]): Promise<MixUps>;
+  answersPerDay(firstDay: number): Promise<ReadonlyMap<number, number>>;
+  readHistory(): Promise<History>;
+  /** Replaces all progress and all notes. */
+  replaceHistory(history: History, notes: Notes): Promise<void>;
+  readNotes(): Promise<Notes>;
+  writeNote(name: keyof Notes, value: string | null): Promise<void>;
+}
+
+/** One stored piece of text. */
+export interface Slot {
+  read(): Promise<string | null>;
+  write(value: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Catalogue {
+  surahs: Surah[];
+  /** For each taught word, how many words of the running text it accounts for. */
+  wordsCovered: ReadonlyMap<number, number>;
+  lexiconIn(lang: string): Promise<Lexicon>;
+}
+
+/** What the app needs to work offline. */
+export interface Device {
+  progress: ProgressStore;
+  profileSlot: Slot;
+  suggestionSlot: Slot;
+  /** Secure storage. */
+  accountSlot: Slot;
+  catalogue: Catalogue;
+  now(): number;
+  newId(): string;
+  random: Random;
+}
+
+/** Every call rejects with a Failure. */
+export interface Backend {
+  signUp(credentials: Credentials): Promise<string>;
+  signIn(credentials: Credentials): Promise<string>;
+  signOut(token: string): Promise<void>;
+  deleteAccount(token: string, password: string): Promise<void>;
+  putBackup(token: string, record: BackupRecord): Promise<void>;
+  getBackup(token: string): Promise<BackupRecord | null>;
+  sendSuggestion(suggestion: Suggestion): Promise<void>;
+}
+
+export interface Connectivity {
+  isOnline(): Promise<boolean>;
+  /** Tells the present state, then each change. */
+  watch(listener: (online: boolean) => void): () => void;
+}
+
+export interface ConnectedDevice extends Device {
+  backend: Backend;
+  connectivity: Connectivity;
+}

@@ -1,0 +1,24 @@
+import { decodePayload } from '../domain/backupPayload';
+import type { Cards } from '../domain/card';
+import { Failure } from '../domain/failure';
+import type { Profile } from '../domain/profile';
+import { taughtCards } from './loadProgress';
+import type { ConnectedDevice } from './ports';
+import { copyOutStagedProfile } from './profileStorage';
+
+/** All or nothing: the one transaction holds the profile too, although that lives in another store. */
+export async function restore(
+  device: ConnectedDevice,
+  token: string,
+): Promise<{ profile: Profile; cards: Cards }> {
+  const record = await device.backend.getBackup(token);
+  if (!record) throw new Failure('no_backup');
+  const snapshot = decodePayload(record.schemaVersion, record.payload);
+  const profile = { ...snapshot.profile, lastBackupAt: Date.parse(record.createdAt) };
+  await device.progress.replaceHistory(snapshot, {
+    stagedProfile: JSON.stringify(profile),
+    syncedBackup: record.createdAt,
+  });
+  await copyOutStagedProfile(device, profile);
+  return { profile, cards: taughtCards(device, snapshot.cards) };
+}

@@ -1,0 +1,43 @@
+import type { Cards } from '../domain/card';
+import type { Lexicon } from '../domain/lexicon';
+import type { Profile } from '../domain/profile';
+import { buildQuestions, type Question } from '../domain/questions';
+import { learnedCount } from '../domain/scores';
+import type { Session } from '../domain/session';
+import { chooseWords, type QuizRequest } from '../domain/wordChoice';
+import type { Device } from './ports';
+
+export interface Quiz {
+  session: Session;
+  questions: Question[];
+  lexicon: Lexicon;
+  cardsBefore: Cards;
+}
+
+/** Null when there is nothing to ask. */
+export async function startQuiz(
+  device: Device,
+  request: QuizRequest,
+  profile: Profile,
+  cards: Cards,
+): Promise<Quiz | null> {
+  const { catalogue, progress, random } = device;
+  const lexicon = await catalogue.lexiconIn(profile.lang);
+  const now = device.now();
+  const words = chooseWords(request, lexicon, cards, profile.quizLength, now);
+  if (words.length === 0) return null;
+
+  const mixUps = await progress.mixUpsOf(words.map((word) => word.id));
+  const questions = buildQuestions(words, { lexicon, learned: learnedCount(cards), mixUps, random });
+  const session: Session = {
+    id: device.newId(),
+    mode: request.mode,
+    surahNumber: request.mode === 'surah' ? request.surah.number : null,
+    startedAt: now,
+    endedAt: null,
+    state: 'active',
+    answers: [],
+  };
+  await progress.addSession(session);
+  return { session, questions, lexicon, cardsBefore: cards };
+}

@@ -1,0 +1,38 @@
+/** Every failure that the interface has words for. The server's codes are among them. */
+export const FAILURE_CODES = [
+  'save_failed',
+  'load_failed',
+  'unreadable_profile',
+  'unreadable_suggestions',
+  'newer_database',
+  'unreachable',
+  'timeout',
+  'unconfirmed',
+  'no_backup',
+  'newer_backup',
+  'damaged_backup',
+  'invalid_email',
+  'invalid_password',
+  'invalid_text',
+  'wrong_credentials',
+  'wrong_password',
+  'email_taken',
+  'unauthorized',
+  'rate_limited',
+  'server_error',
+] as const;
+
+export type FailureCode = (typeof FAILURE_CODES)[number];
+
+export class Failure extends Error {
+  /** `refusal` is the server's own message, for a refusal whose code this release does not know. */
+  constructor(
+    readonly code: FailureCode,
+    readonly refusal?: string,
+  ) {
+    super(code);
+  }
+}
+
+export const asFailure = (error: unknown, fallback: FailureCode): Failure =>
+  error instanceof Failure ? error : Object.assign(new Failure(fallback), { cause: error });

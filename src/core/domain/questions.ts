@@ -1,0 +1,139 @@
+import { lacksMeaning, type Lexicon } from './lexicon';
+import { lookAlike, shareAGroup, shareARoot, shareASense } from './likeness';
+import { shuffled, type Random } from './random';
+import type { Word, WordClass } from './word';
+
+const DISTRACTORS = 3;
+/** From this many learned words on, options come from the near band. */
+export const ADVANCED_FROM = 100;
+const NEAR_RANKS = 50;
+const FAR_RANKS = 100;
+
+/** When its own class runs short, a word stands against the rest of its family before any other. */
+const FAMILY: Readonly<Record<WordClass, string>> = {
+  verb: 'verb',
+  noun: 'noun',
+  adjective: 'noun',
+  name: 'noun',
+  particle: 'small',
+  pronoun: 'small',
+  adverb: 'small',
+};
+
+/** Within a tier the cheapest candidate is taken. Each cost outweighs all those below it, and chance adds up to 1. */
+const COST = Object.freeze({ unlikeLength: 32, sameRoot: -16, mixedUp: -8, lookAlike: -4, wrongSide: 2 });
+/** One option is always left to chance, so that a word never settles on a set that can be memorised. */
+const PREFERRED_OPTIONS = 2;
+
+export interface Option {
+  word: Word;
+  meaning: string;
+}
+
+export interface Question {
+  word: Word;
+  options: Option[];
+  /** The word has no meaning in the learner's language, so all four options are English. */
+  inEnglish: boolean;
+}
+
+/** How often a learner has taken one word for another, by the id of each. */
+export type MixUps = ReadonlyMap<number, ReadonlyMap<number, number>>;
+
+export interface QuestionContext {
+  lexicon: Lexicon;
+  learned: number;
+  mixUps: MixUps;
+  random: Random;
+}
+
+type MeaningOf = (word: Word) => string;
+
+/** The rank band, best suited first: same class, same family, the rest, and last the quiz's other words. */
+function tiersFor(word: Word, near: boolean, asked: ReadonlySet<Word>, { words }: Lexicon): Word[][] {
+  const at = word.frequencyRank - 1;
+  const band = near
+    ? words.slice(Math.max(0, at - NEAR_RANKS), at + NEAR_RANKS + 1)
+    : words.slice(0, Math.max(0, at - FAR_RANKS)).concat(words.slice(at + FAR_RANKS + 1));
+  const tiers: Word[][] = [[], [], [], []];
+  const family = FAMILY[word.wordClass];
+  for (const other of band) {
+    if (asked.has(other)) tiers[3].push(other);
+    else if (other.wordClass === word.wordClass) tiers[0].push(other);
+    else tiers[FAMILY[other.wordClass] === family ? 1 : 2].push(other);
+  }
+  return tiers;
+}
+
+function lengthCost(length: number, answerLength: number, shouldBeShorter: boolean): number {
+  const isOnWrongSide = shouldBeShorter ? length > answerLength : length < answerLength;
+  const excess = Math.max(length, answerLength) / (1.5 * Math.min(length, answerLength) + 3);
+  return (excess > 1 ? COST.unlikeLength + excess : 0) + (isOnWrongSide ? COST.wrongSide : 0);
+}
+
+function preferenceCost(word: Word, other: Word, mixUps: MixUps): number {
+  if (shareARoot(word, other)) return COST.sameRoot;
+  const times = mixUps.get(word.id)?.get(other.id);
+  if (times) return COST.mixedUp - Math.min(times - 1, 4);
+  return lookAlike(word, other) ? COST.lookAlike : 0;
+}
+
+function cheapest(tiers: Word[][], costOf: (word: Word) => number, isAllowed: (word: Word) => boolean): Word {
+  for (const tier of tiers) {
+    let best: Word | undefined;
+    let lowest = Infinity;
+    for (const word of tier) {
+      const cost = costOf(word);
+      if (cost < lowest && isAllowed(word)) [best, lowest] = [word, cost];
+    }
+    if (best) return best;
+  }
+  throw new Error('The rank band holds too few words for a fair question.');
+}
+
+function questionFor(
+  word: Word,
+  asked: ReadonlySet<Word>,
+  { lexicon, learned, mixUps, random }: QuestionContext,
+): Question {
+  const inEnglish = lacksMeaning(word);
+  const meaningOf: MeaningOf = inEnglish ? ({ english }) => english ?? '' : ({ meaning }) => meaning;
+  const near = learned >= ADVANCED_FROM;
+  const tiers = tiersFor(word, near, asked, lexicon);
+  const answerLength = meaningOf(word).length;
+
+  const chosen = [word];
+  const isAllowed = (other: Word): boolean =>
+    meaningOf(other) !== '' &&
+    chosen.every(
+      (taken) =>
+        taken !== other && !shareAGroup(taken, other) && !shareASense(meaningOf(taken), meaningOf(other)),
+    );
+
+  // The answer's place among the four by length is drawn first, so that its length tells nothing.
+  const shorter = Math.floor(random() * (DISTRACTORS + 1));
+  const sides = shuffled(
+    Array.from({ length: DISTRACTORS }, (_, slot) => slot < shorter),
+    random,
+  );
+  sides.forEach((shouldBeShorter, slot) => {
+    const prefers = near && slot < PREFERRED_OPTIONS;
+    const costOf = (other: Word): number =>
+      lengthCost(meaningOf(other).length, answerLength, shouldBeShorter) +
+      (prefers ? preferenceCost(word, other, mixUps) : 0) +
+      random();
+    chosen.push(cheapest(tiers, costOf, isAllowed));
+  });
+
+  return {
+    word,
+    inEnglish,
+    options: shuffled(chosen, random).map((option) => ({ word: option, meaning: meaningOf(option) })),
+  };
+}
+
+/** One question for each word of a quiz. */
+export function buildQuestions(words: Word[], context: QuestionContext): Question[] {
+  const asked = new Set(words);
+  return words.map((word) => questionFor(word, asked, context));
+}

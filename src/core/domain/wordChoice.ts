@@ -1,0 +1,47 @@
+import type { Cards } from './card';
+import type { Lexicon } from './lexicon';
+import { reviewsAt } from './reviews';
+import type { Surah, Word } from './word';
+
+export type QuizRequest =
+  { mode: 'new' | 'review' } | { mode: 'surah'; surah: Surah } | { mode: 'mistakes'; wordIds: number[] };
+
+function dueWordIds(cards: Cards, now: number): number[] {
+  const { queue, refresh } = reviewsAt(cards, now);
+  return [...queue, ...refresh].map((card) => card.wordId);
+}
+
+const newWordIds = (lexicon: Lexicon, cards: Cards): number[] =>
+  lexicon.words.map((word) => word.id).filter((id) => !cards.has(id));
+
+const weakestFirst = (cards: Cards): number[] =>
+  [...cards.values()].sort((a, b) => a.box - b.box || a.lastSeenAt - b.lastSeenAt).map((card) => card.wordId);
+
+function candidatesFor(request: QuizRequest, lexicon: Lexicon, cards: Cards, now: number): number[] {
+  switch (request.mode) {
+    case 'new':
+      return newWordIds(lexicon, cards);
+    case 'review':
+      return dueWordIds(cards, now);
+    case 'mistakes':
+      return request.wordIds;
+    case 'surah': {
+      const inSurah = new Set(request.surah.words.map(([wordId]) => wordId));
+      return [...dueWordIds(cards, now), ...newWordIds(lexicon, cards), ...weakestFirst(cards)].filter((id) =>
+        inSurah.has(id),
+      );
+    }
+  }
+}
+
+/** The words that a quiz asks, in order and each once. */
+export function chooseWords(
+  request: QuizRequest,
+  lexicon: Lexicon,
+  cards: Cards,
+  length: number,
+  now: number,
+): Word[] {
+  const ids = [...new Set(candidatesFor(request, lexicon, cards, now))];
+  return ids.slice(0, length).flatMap((id) => lexicon.byId.get(id) ?? []);
+}

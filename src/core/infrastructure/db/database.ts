@@ -1,0 +1,63 @@
+import { createTurns } from '../../application/inTurn';
+import { Failure } from '../../domain/failure';
+import { MIGRATIONS } from './migrations';
+
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's database that the app uses. */
+export interface Connection {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+type Work<Result> = (connection: Connection) => Promise<Result>;
+
+export interface Database {
+  /** For work that is one statement, or only reads. */
+  run<Result>(work: Work<Result>): Promise<Result>;
+  transaction(work: Work<unknown>): Promise<void>;
+}
+
+async function inTransaction(connection: Connection, work: Work<unknown>): Promise<void> {
+  await connection.execAsync('BEGIN');
+  try {
+    await work(connection);
+    await connection.execAsync('COMMIT');
+  } catch (error) {
+    // After a full disk SQLite has rolled back already, and ROLLBACK's own error would hide the cause.
+    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function migrate(connection: Connection, steps: readonly string[]): Promise<void> {
+  await connection.execAsync('PRAGMA foreign_keys = ON');
+  const [{ user_version: version }] = await connection.getAllAsync<{ user_version: number }>(
+    'PRAGMA user_version',
+    [],
+  );
+  if (version > steps.length) throw new Failure('newer_database');
+  if (version === steps.length) return;
+  await inTransaction(connection, () =>
+    connection.execAsync(`${steps.slice(version).join('\n')}\nPRAGMA user_version = ${steps.length};`),
+  );
+}
+
+/**
+ * Opens on first use, and again after a failure. All work takes turns, because on one connection a
+ * statement would otherwise join whichever transaction happens to be open.
+ */
+export function createDatabase(open: () => Promise<Connection>, steps = MIGRATIONS): Database {
+  const inTurn = createTurns();
+  let connection: Connection | undefined;
+  let isMigrated = false;
+  const run: Database['run'] = (work) =>
+    inTurn(async () => {
+      connection ??= await open();
+      if (!isMigrated) await migrate(connection, steps);
+      isMigrated = true;
+      return work(connection);
+    });
+  return { run, transaction: (work) => run((opened) => inTransaction(opened, work)) };
+}
