@@ -1,0 +1,1 @@
+export { BackToPlay as default } from '@/components/shared/BackToPlay';

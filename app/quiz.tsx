@@ -1,0 +1,3 @@
+import { LATER_SCREENS } from '@/components/navigation/laterScreens';
+
+export default LATER_SCREENS.quiz;

@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { usePalette } from '@/hooks/useTheme';
+import { keepOfflineCopy } from '@/lib/offlineCopy';
+import { useProfileStore } from '@/stores/profileStore';
+import { lexiconIn } from '@/stores/progressStore';
+import { resumeSuggestions } from '@/stores/suggestionStore';
+import { LATER_SCREENS } from './laterScreens';
+
+/** Gives the first screen time to be drawn before more code is loaded. */
+const WARM_UP_DELAY_MS = 150;
+
+/** Readies what the first tap will need. A failure here shows later, when that is really needed. */
+const warmUp = (lang: string): Promise<unknown> =>
+  Promise.allSettled([lexiconIn(lang), ...Object.values(LATER_SCREENS).map((screen) => screen.preload())]);
+
+export function RootNavigator(): ReactElement {
+  const isOnboarded = useProfileStore((state) => state.isOnboarded);
+  const lang = useProfileStore(({ profile }) => profile.lang);
+  const animation = useReducedMotion() ? 'none' : 'fade';
+
+  // Where the browser refuses, the app still works online.
+  useEffect(() => void keepOfflineCopy().catch(() => undefined), []);
+
+  useEffect(() => {
+    if (!isOnboarded) return;
+    const timer = setTimeout(() => void warmUp(lang).then(resumeSuggestions), WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isOnboarded, lang]);
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: usePalette().page } }}
+    >
+      <Stack.Protected guard={isOnboarded}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="quiz" options={{ gestureEnabled: false }} />
+        <Stack.Screen name="results" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

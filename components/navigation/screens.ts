@@ -1,0 +1,8 @@
+/** Every screen but Play. In a browser they are one file, fetched once Play is up. */
+export { BackupScreen } from '../backup/BackupScreen';
+export { OnboardingScreen } from '../onboarding/OnboardingScreen';
+export { ProfileScreen } from '../profile/ProfileScreen';
+export { QuizScreen } from '../quiz/QuizScreen';
+export { ResultsScreen } from '../results/ResultsScreen';
+export { StatsScreen } from '../stats/StatsScreen';
+export { SuggestionsScreen } from '../suggestions/SuggestionsScreen';

@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { openQuiz } from '@/hooks/openQuiz';
+import { useWording } from '@/hooks/useWording';
+import { AppText } from '../ui/AppText';
+import { ArabicText } from '../ui/ArabicText';
+import type { SurahRowProps } from '../shared/SurahList';
+import { SurahName } from '../shared/SurahName';
+
+export const SurahRow = memo(function SurahRow({ surah, score }: SurahRowProps): ReactElement {
+  const { t, number, percent } = useWording();
+  const words = t('play.words', { count: surah.words.length });
+  const spokenScore = score === null ? t('play.noScore') : t('play.score', { percent: percent(score) });
+  return (
+    <Pressable
+      role="button"
+      aria-label={[number(surah.number), surah.nameTranslit, surah.nameArabic, words, spokenScore].join(', ')}
+      testID={`surah-${surah.number}`}
+      onPress={() => void openQuiz({ mode: 'surah', surah })}
+      className="mb-2.5 min-h-18 flex-row items-center gap-2.5 rounded-xl bg-card px-3 py-2 active:opacity-80"
+    >
+      <View className="min-h-12 min-w-12 items-center justify-center rounded-2xl bg-control px-1">
+        <AppText size="heading" tone="accent" bold>
+          {number(surah.number)}
+        </AppText>
+      </View>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between">
+        <View className="shrink">
+          <SurahName surah={surah} />
+          <AppText size="caption" tone="muted">
+            {words}
+          </AppText>
+        </View>
+        <ArabicText size={20}>{surah.nameArabic}</ArabicText>
+      </View>
+      <AppText
+        bold
+        center
+        tone={score === null ? 'muted' : 'accent'}
+        className="min-w-9"
+        testID="surah-score"
+      >
+        {score === null ? '–' : percent(score)}
+      </AppText>
+    </Pressable>
+  );
+});

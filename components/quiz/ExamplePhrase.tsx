@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { useWording } from '@/hooks/useWording';
+import type { Example } from '@/src/core/domain/word';
+import { surahs } from '@/stores/progressStore';
+import { AppText } from '../ui/AppText';
+import { ArabicText } from '../ui/ArabicText';
+
+export function ExamplePhrase({
+  example: [surah, ayah, before, word, after],
+}: {
+  example: Example;
+}): ReactElement {
+  const { number, language } = useWording();
+  const { nameArabic, nameTranslit } = surahs[surah - 1];
+  return (
+    <View className="rounded-2xl bg-page px-2 pb-2">
+      <ArabicText size={24} testID="example">
+        {before && `${before} `}
+        <Text testID="highlight" className="bg-control text-accent">
+          {word}
+        </Text>
+        {after && ` ${after}`}
+      </ArabicText>
+      <AppText size="caption" tone="muted" center>
+        {`${language.script === 'Arabic' ? nameArabic : nameTranslit} ${number(surah)}:${number(ayah)}`}
+      </AppText>
+    </View>
+  );
+}

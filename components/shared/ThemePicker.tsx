@@ -1,0 +1,54 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useWording } from '@/hooks/useWording';
+import { MODES, THEME_IDS } from '@/src/core/domain/profile';
+import { changeProfile, useProfileStore } from '@/stores/profileStore';
+import { AppText } from '../ui/AppText';
+import { ArabicText } from '../ui/ArabicText';
+import { Icon } from '../ui/Icon';
+import { ThemeScope } from '../ui/ThemeScope';
+import { Toggle } from '../ui/Toggle';
+
+const SAMPLE_WORD = 'نُورٌ';
+
+/** Four previews, each drawn in its own theme, over the Light, Dark and System switch. */
+export function ThemePicker(): ReactElement {
+  const { t } = useWording();
+  const { themeId, mode } = useProfileStore(({ profile }) => profile);
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('profile.theme')} className="flex-row flex-wrap gap-3">
+        {THEME_IDS.map((id) => (
+          <ThemeScope key={id} themeId={id} style={{ flexBasis: '40%', flexGrow: 1 }}>
+            <Pressable
+              role="radio"
+              aria-checked={id === themeId}
+              aria-label={t(`profile.themes.${id}`)}
+              testID={`theme-${id}`}
+              onPress={() => void changeProfile({ themeId: id })}
+              className={`grow gap-2 rounded-2xl border-2 bg-page p-2.5 active:opacity-80 ${id === themeId ? 'border-accent' : 'border-border'}`}
+            >
+              <View className="rounded-xl bg-card">
+                <ArabicText size={22} headword={SAMPLE_WORD} />
+              </View>
+              <View className="flex-row items-center gap-1 px-1">
+                <AppText bold className="flex-1">
+                  {t(`profile.themes.${id}`)}
+                </AppText>
+                {id === themeId && <Icon of={Check} size={18} tone="accent" />}
+              </View>
+            </Pressable>
+          </ThemeScope>
+        ))}
+      </View>
+      <Toggle
+        label={t('profile.appearance')}
+        values={MODES}
+        labelOf={(value) => t(`profile.${value}`)}
+        chosen={mode}
+        onChoose={(value) => void changeProfile({ mode: value })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDocumentLook } from '@/hooks/useDocumentLook';
+import { useScheme } from '@/hooks/useTheme';
+import { useStartupStore } from '@/stores/startupStore';
+import { Notice } from './Notice';
+import { StartupProblem } from './StartupProblem';
+
+/** What surrounds every screen. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const isReady = useStartupStore(({ phase }) => phase === 'ready');
+  useDocumentLook();
+  return (
+    <View className="flex-1 bg-page">
+      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      {isReady ? children : <StartupProblem />}
+      <Notice />
+    </View>
+  );
+}

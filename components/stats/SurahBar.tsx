@@ -1,0 +1,25 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useWording } from '@/hooks/useWording';
+import { AppText } from '../ui/AppText';
+import { ProgressBar } from '../ui/ProgressBar';
+import type { SurahRowProps } from '../shared/SurahList';
+import { SurahName } from '../shared/SurahName';
+
+export const SurahBar = memo(function SurahBar({ surah, score }: SurahRowProps): ReactElement {
+  const { number, percent } = useWording();
+  return (
+    <View testID={`surah-bar-${surah.number}`} className="mb-2.5 gap-2 rounded-xl bg-card px-4 py-3">
+      <View className="flex-row items-center gap-3">
+        <AppText tone="muted">{number(surah.number)}</AppText>
+        <View className="flex-1">
+          <SurahName surah={surah} />
+        </View>
+        <AppText bold tone={score === null ? 'muted' : 'accent'}>
+          {score === null ? '–' : percent(score)}
+        </AppText>
+      </View>
+      <ProgressBar percent={score ?? 0} label={surah.nameTranslit} />
+    </View>
+  );
+});

@@ -1,0 +1,69 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useWording } from '@/hooks/useWording';
+import { asFailure, type Failure } from '@/src/core/domain/failure';
+import {
+  addSuggestion,
+  lengthOf,
+  SUGGESTION_LENGTH,
+  SUGGESTION_TYPES,
+  type Draft,
+} from '@/stores/suggestionStore';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { Toggle } from '../ui/Toggle';
+import { WordPicker } from './WordPicker';
+
+export function SuggestionForm(): ReactElement {
+  const wording = useWording();
+  const { t, number, language } = wording;
+  const [type, setType] = useState<Draft['type']>('translation');
+  const [wordId, setWordId] = useState<number | null>(null);
+  const [text, setText] = useState('');
+  const [failure, setFailure] = useState<Failure>();
+  const isSaving = useRef(false);
+
+  function edit(typed: string): void {
+    setText(typed);
+    setFailure(undefined);
+  }
+
+  async function send(): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    try {
+      await addSuggestion({ type, wordId, text, lang: language.code });
+      edit('');
+      setWordId(null);
+    } catch (error) {
+      setFailure(asFailure(error, 'save_failed'));
+    }
+    isSaving.current = false;
+  }
+
+  return (
+    <Card>
+      <AppText tone="muted">{t('suggestions.intro')}</AppText>
+      <Toggle
+        label={t('suggestions.type')}
+        values={SUGGESTION_TYPES}
+        labelOf={(value) => t(`suggestions.types.${value}`)}
+        chosen={type}
+        onChoose={setType}
+      />
+      <WordPicker wordId={wordId} onPick={setWordId} />
+      <Field
+        label={t('suggestions.text')}
+        counter={`${number(lengthOf(text.trim()))}/${number(SUGGESTION_LENGTH.max)}`}
+        value={text}
+        onChangeText={edit}
+        hint={t('errors.invalid_text')}
+        error={failure && wording.failure(failure)}
+        multiline
+        testID="suggestion-text"
+      />
+      <Button label={t('suggestions.send')} onPress={send} testID="send" />
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import { useWording } from '@/hooks/useWording';
+import { familyFor, leadingOf } from '@/lib/fonts';
+import { directionOf, type Language } from '@/lib/languages';
+
+const SIZES = { tab: 10, caption: 12, label: 14, body: 16, heading: 18, title: 20, page: 26 } as const;
+
+export const TONES = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  onFill: 'text-onFill',
+  good: 'text-good',
+  bad: 'text-bad',
+} as const;
+
+export type Tone = keyof typeof TONES;
+
+interface Props extends TextProps {
+  size?: keyof typeof SIZES;
+  tone?: Tone;
+  bold?: boolean;
+  center?: boolean;
+  /** For text that is not in the interface's language. */
+  language?: Language;
+}
+
+const isWeb = Platform.OS === 'web';
+
+/** Marks text as being in a language, for screen readers, font choice and direction. */
+export const spokenAs = (code: string, dir: 'ltr' | 'rtl'): object =>
+  isWeb ? { lang: code, dir } : { accessibilityLanguage: code };
+
+export function AppText({
+  size = 'label',
+  tone = 'ink',
+  bold = false,
+  center,
+  language,
+  className = '',
+  ...text
+}: Props): ReactElement {
+  const wording = useWording();
+  const shown = language ?? wording.language;
+  const direction = directionOf(shown);
+  const fontFamily = familyFor(shown.script, bold);
+  // Naskh is small for its size.
+  const points = SIZES[size] + (shown.script === 'Arabic' ? 1 : 0);
+  // Five tab labels share one row, so they alone ignore the text size setting.
+  const scales = size !== 'tab';
+  const length = (value: number): number =>
+    isWeb && scales ? (`${value / 16}rem` as unknown as number) : value;
+  // A phone mirrors "left" in a right-to-left layout; a browser does not.
+  const start = isWeb && wording.direction === 'rtl' ? 'right' : 'left';
+  const style: TextStyle = {
+    fontSize: length(points),
+    lineHeight: length(Math.round(points * leadingOf(shown.script))),
+    textAlign: center ? 'center' : start,
+    ...(fontFamily ? { fontFamily } : { fontWeight: bold ? '700' : '400' }),
+    ...(!isWeb && { writingDirection: direction }),
+  };
+  return (
+    <Text
+      {...text}
+      {...spokenAs(shown.code, direction)}
+      allowFontScaling={scales}
+      className={`${TONES[tone]} ${className}`}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { displayForm } from '@/lib/arabicDisplay';
+import { QURAN_FONT } from '@/lib/fonts';
+import { spokenAs, TONES, type Tone } from './AppText';
+
+/** Measured over all headwords: less than this cuts marks off, and letters overhang at the sides. */
+const LINE_HEIGHT = 2.5;
+const OVERHANG = 0.25;
+
+interface Props extends TextProps {
+  size: number;
+  tone?: Tone;
+  /** A headword, which is shown in its Quranic form. Other text goes in as children, unchanged. */
+  headword?: string;
+  children?: ReactNode;
+}
+
+export function ArabicText({
+  size,
+  tone = 'ink',
+  headword,
+  children,
+  className = '',
+  ...text
+}: Props): ReactElement {
+  return (
+    <Text
+      {...text}
+      {...spokenAs('ar', 'rtl')}
+      maxFontSizeMultiplier={size > 40 ? 1 : 1.5}
+      className={`${TONES[tone]} ${className}`}
+      style={{
+        fontFamily: QURAN_FONT,
+        fontSize: size,
+        lineHeight: size * LINE_HEIGHT,
+        paddingHorizontal: size * OVERHANG,
+        textAlign: 'center',
+        writingDirection: 'rtl',
+      }}
+    >
+      {headword ? displayForm(headword) : children}
+    </Text>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+
+export function Tile({
+  label,
+  figure,
+  testID,
+}: {
+  label: string;
+  figure: string;
+  testID?: string;
+}): ReactElement {
+  return (
+    <View accessible className="min-w-[76px] grow gap-0.5 rounded-2xl bg-page p-3">
+      <AppText size="title" tone="accent" bold center testID={testID}>
+        {figure}
+      </AppText>
+      <AppText size="caption" tone="muted" center>
+        {label}
+      </AppText>
+    </View>
+  );
+}

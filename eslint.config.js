@@ -1,0 +1,115 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const CORE = 'src/core';
+const DOMAIN = `${CORE}/domain`;
+const APPLICATION = `${CORE}/application`;
+const TESTS = ['tests/**', '**/*.test.{ts,tsx}'];
+
+const FEATURES = [
+  'backup',
+  'onboarding',
+  'play',
+  'profile',
+  'quiz',
+  'results',
+  'startup',
+  'stats',
+  'suggestions',
+];
+const FOR_SCREENS = ['components/ui', 'components/shared', 'hooks', 'stores', 'lib', 'constants', DOMAIN];
+
+/** The project's folders that each folder may import, beside itself. */
+const LAYERS = {
+  app: ['components', 'hooks', 'stores', 'constants', 'global.css'],
+  'components/navigation': ['components', ...FOR_SCREENS],
+  ...Object.fromEntries(FEATURES.map((feature) => [`components/${feature}`, FOR_SCREENS])),
+  'components/shared': FOR_SCREENS,
+  'components/ui': ['hooks', 'lib', 'constants'],
+  hooks: ['stores', 'lib', 'constants', DOMAIN],
+  stores: [APPLICATION, DOMAIN, `${CORE}/infrastructure/wiring.ts`],
+  lib: ['locales', DOMAIN],
+  locales: [],
+  constants: [],
+  [`${CORE}/infrastructure`]: [APPLICATION, DOMAIN, 'src/contract', 'src/data'],
+  [APPLICATION]: [DOMAIN, 'src/contract'],
+  [DOMAIN]: [],
+  'src/contract': [],
+  server: ['src/contract'],
+};
+
+/** The only packages that the pure folders may import. */
+const PACKAGES = {
+  [DOMAIN]: ['zod', 'dayjs'],
+  [APPLICATION]: [],
+  'src/contract': ['zod'],
+  locales: [],
+  constants: [],
+};
+
+const layerRules = Object.entries(LAYERS).map(([folder, allowed]) => {
+  const packages = PACKAGES[folder]?.map((name) => `node_modules/${name}`) ?? ['node_modules'];
+  const zone = {
+    target: folder,
+    from: '.',
+    except: [...new Set([folder, ...allowed, ...packages])],
+    message: `See LAYERS in eslint.config.js.`,
+  };
+  return {
+    files: [`${folder}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [zone] }] },
+  };
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'src/data', 'android', 'ios', 'test-results', 'expo-env.d.ts'] },
+  expo,
+  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    files: ['*.js', 'scripts/*.js', 'tests/**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import each icon from its own path: the barrel costs 2 MB.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  ...layerRules,
+  {
+    files: [`${DOMAIN}/**`, `${APPLICATION}/**`],
+    ignores: TESTS,
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'navigator',
+        'localStorage',
+        'fetch',
+        'process',
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now' },
+        { object: 'Math', property: 'random' },
+      ],
+    },
+  },
+]);

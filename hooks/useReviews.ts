@@ -1,0 +1,32 @@
+import { useEffect, useMemo, useReducer } from 'react';
+import { AppState } from 'react-native';
+import { TIMINGS } from '@/constants/timings';
+import { dayOf } from '@/src/core/domain/calendar';
+import type { Cards } from '@/src/core/domain/card';
+import { reviewsAt, type Reviews } from '@/src/core/domain/reviews';
+
+const reviewsNow = (cards: Cards): Reviews & { today: number } => ({
+  ...reviewsAt(cards, Date.now()),
+  today: dayOf(Date.now()),
+});
+
+/** What is due now. It updates when a card falls due and when the app returns to the front. */
+export function useReviews(cards: Cards): ReturnType<typeof reviewsNow> {
+  const [tick, readClock] = useReducer((count: number) => count + 1, 0);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the tick stands for the clock
+  const reviews = useMemo(() => reviewsNow(cards), [cards, tick]);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      readClock,
+      Math.min(TIMINGS.clockCheck, (reviews.nextDueAt ?? Infinity) - Date.now()),
+    );
+    const subscription = AppState.addEventListener('change', readClock);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [reviews]);
+
+  return reviews;
+}

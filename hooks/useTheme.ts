@@ -1,0 +1,21 @@
+import { createContext, useContext } from 'react';
+import { useColorScheme } from 'react-native';
+import { paletteOf, type Area, type Palette, type Scheme } from '@/constants/palettes';
+import type { Profile } from '@/src/core/domain/profile';
+import { useProfileStore } from '@/stores/profileStore';
+
+export const ThemeContext = createContext<{ area: Area; palette: Palette }>({
+  area: 'play',
+  palette: paletteOf(1, 'light', 'play'),
+});
+
+export const useThemeId = (): Profile['themeId'] => useProfileStore(({ profile }) => profile.themeId);
+
+export function useScheme(): Scheme {
+  const mode = useProfileStore(({ profile }) => profile.mode);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return mode === 'system' ? system : mode;
+}
+
+/** For what takes a colour as a prop, such as icons. Everything else uses class names. */
+export const usePalette = (): Palette => useContext(ThemeContext).palette;

@@ -1,0 +1,3 @@
+// First, so that the database opens while the rest of the app's code is still loading.
+import './launch';
+import 'expo-router/entry';

@@ -1,0 +1,1 @@
+export { directionOf, languageOf, type Language } from '@/locales/languages';

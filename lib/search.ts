@@ -1,0 +1,38 @@
+import Fuse from 'fuse.js';
+import { LANGUAGES, type Language } from '@/locales/languages';
+import { meaningOrEnglish } from '@/src/core/domain/lexicon';
+import { fold, sensesOf } from '@/src/core/domain/text';
+import type { Word } from '@/src/core/domain/word';
+
+export type Search<Item> = (query: string) => Item[];
+
+/** Finds items by any of their folded terms: whole terms first, then whole words of a term, then near misses. */
+function searchOver<Item>(items: readonly Item[], termsOf: (item: Item) => string[]): Search<Item> {
+  // The index is built at the first search, so that opening a list costs nothing.
+  let fuse: Fuse<{ item: Item; term: string }> | undefined;
+  return (typed) => {
+    const query = fold(typed);
+    if (!query) return [...items];
+    fuse ??= new Fuse(
+      items.flatMap((item) => termsOf(item).map((term) => ({ item, term }))),
+      { keys: ['term'], threshold: 0.25, ignoreFieldNorm: true, ignoreLocation: true },
+    );
+    const closeness = (term: string): number =>
+      [term === query, ` ${term} `.includes(` ${query} `), term.startsWith(query), true].indexOf(true);
+    const hits = fuse.search(query).map(({ item }) => item);
+    return [...new Set(hits.sort((a, b) => closeness(a.term) - closeness(b.term)).map(({ item }) => item))];
+  };
+}
+
+/** The 30 languages, with `first` at the top. */
+export function languageSearch(first: string): Search<Language> {
+  const ordered = [...LANGUAGES].sort((a, b) => Number(b.code === first) - Number(a.code === first));
+  return searchOver(ordered, ({ name, english }) => [fold(name), fold(english)]);
+}
+
+export function wordSearch(words: Word[]): Search<Word> {
+  return searchOver(words, (word) => {
+    const arabic = fold(word.arabic);
+    return [arabic, `ال${arabic}`, ...sensesOf(meaningOrEnglish(word))];
+  });
+}

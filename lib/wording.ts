@@ -1,0 +1,40 @@
+import type { TFunction } from 'i18next';
+import { directionOf, type Language } from '@/locales/languages';
+import { clockTimeOf, dateOf, dayOf } from '@/src/core/domain/calendar';
+import type { Failure } from '@/src/core/domain/failure';
+import { formatNumber, localDigits } from './digits';
+import { i18n } from './i18n';
+
+/** Text, numbers and dates in one language. */
+export interface Wording {
+  language: Language;
+  direction: 'ltr' | 'rtl';
+  t: TFunction;
+  number(value: number): string;
+  percent(value: number, decimals?: number): string;
+  clockTime(time: number): string;
+  dayMonth(day: number): string;
+  dateTime(time: number): string;
+  failure(failure: Failure): string;
+}
+
+/** The language's messages must be loaded. */
+export function wordingIn(language: Language): Wording {
+  const t = i18n.getFixedT(language.code);
+  const clockTime = (time: number): string => localDigits(clockTimeOf(time), language);
+  const partsOf = (day: number): { day: number; month: string; year: number } => {
+    const { date, month, year } = dateOf(day);
+    return { day: date, month: t('date.months').split(',')[month], year };
+  };
+  return {
+    language,
+    direction: directionOf(language),
+    t,
+    number: (value) => formatNumber(value, language),
+    percent: (value, decimals) => t('common.percent', { value: formatNumber(value, language, decimals) }),
+    clockTime,
+    dayMonth: (day) => t('date.dayMonth', partsOf(day)),
+    dateTime: (time) => t('date.full', { ...partsOf(dayOf(time)), time: clockTime(time) }),
+    failure: ({ code, refusal }) => refusal ?? t(`errors.${code}`),
+  };
+}

@@ -1,0 +1,24 @@
+import type { Config } from 'tailwindcss';
+import { paletteOf } from './constants/palettes';
+
+/** Each colour role is a variable, which ThemeScope sets for the theme and area in view. */
+const colors = Object.fromEntries(
+  Object.keys(paletteOf(1, 'light', 'play')).map((role) => [role, `var(--${role})`]),
+);
+
+/** In points, not rem, so that a larger text size in a browser enlarges only the text, as on a phone. */
+const spacing = Object.fromEntries(
+  [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 9, 11, 12, 14, 16, 18].map((step) => [step, `${4 * step}px`]),
+);
+
+export default {
+  content: ['./app/**/*.tsx', './components/**/*.tsx'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- its type declarations are not a module
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    spacing,
+    colors: { ...colors, transparent: 'transparent' },
+    extend: { maxWidth: { content: '720px', dialog: '440px' } },
+  },
+} satisfies Config;
