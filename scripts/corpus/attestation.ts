@@ -8,9 +8,15 @@ const MIN_LIFT = 3;
 /** One verse proves nothing about a rare word, unless it is the word's only verse. */
 const MIN_VERSES = 2;
 
+/** Older Malayalam text spells its final consonants with a joiner, where ours has one character. */
+const CHILLUS: Readonly<Record<string, string>> = { ണ: 'ൺ', ന: 'ൻ', ര: 'ർ', ല: 'ൽ', ള: 'ൾ' };
+const OLD_CHILLU = /([ണനരലള])\u0d4d\u200d/g;
+
 /** A meaning's pieces: four letters, a whole shorter word, or one or two Chinese or Japanese characters. */
 function piecesOf(text: string, shortest = PIECE_LENGTH): string[] {
-  return wordsIn(fold(text).normalize('NFC')).flatMap((word) => {
+  return wordsIn(
+    fold(text.replace(OLD_CHILLU, (_, letter: string) => CHILLUS[letter])).normalize('NFC'),
+  ).flatMap((word) => {
     if (isUnspaced(word)) return [...runsOf(word, 1), ...runsOf(word, 2)];
     const sizes = [2, 3, PIECE_LENGTH].filter((size) => size >= shortest);
     return [...(word.length < PIECE_LENGTH ? [word] : []), ...sizes.flatMap((size) => runsOf(word, size))];

@@ -22,7 +22,7 @@ const FOREIGN_LETTERS: Readonly<Record<string, RegExp>> = {
 };
 
 /** The zero-width non-joiner is part of these languages' spelling, between two letters. */
-const USES_NON_JOINER = new Set(['fa', 'ps']);
+const USES_NON_JOINER = new Set(['fa', 'ps', 'ml']);
 
 const commaOf = ({ script }: Language): string =>
   ({ Arabic: '، ', Thaana: '، ', Han: '，', Japanese: '、' })[script as string] ?? ', ';

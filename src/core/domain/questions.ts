@@ -25,6 +25,12 @@ const COST = Object.freeze({ unlikeLength: 32, sameRoot: -16, mixedUp: -8, lookA
 /** One option is always left to chance, so that a word never settles on a set that can be memorised. */
 const PREFERRED_OPTIONS = 2;
 
+/**
+ * Some of the commonest words ("in", "or") have nothing shorter in their far band. To even that out, the rest
+ * of them are the shortest option a little less often.
+ */
+const LEAN_TO_LONGER = 0.8;
+
 export interface Option {
   word: Word;
   meaning: string;
@@ -111,7 +117,8 @@ function questionFor(
     );
 
   // The answer's place among the four by length is drawn first, so that its length tells nothing.
-  const shorter = Math.floor(random() * (DISTRACTORS + 1));
+  const lean = !near && word.frequencyRank <= FAR_RANKS ? LEAN_TO_LONGER : 1;
+  const shorter = Math.floor(random() ** lean * (DISTRACTORS + 1));
   const sides = shuffled(
     Array.from({ length: DISTRACTORS }, (_, slot) => slot < shorter),
     random,

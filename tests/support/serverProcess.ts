@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'quran-quiz-'));
+
+export const removeFolder = (folder) => rmSync(folder, { recursive: true, force: true });
+
+/** Runs the built server on a free loopback port. Without a DATA_DIR it gets a folder of its own. */
+export async function spawnServer(settings = {}, script = 'dist/server.js') {
+  const ownFolder = scratchFolder();
+  const env = { PATH: process.env.PATH, PORT: '0', HOST: '127.0.0.1', DATA_DIR: ownFolder, ...settings };
+  const child = spawn(process.execPath, [script], { env });
+  const exited = once(child, 'exit');
+  let output = '';
+  const port = await new Promise((resolve, reject) => {
+    const read = (chunk) => {
+      output += chunk;
+      const match = /localhost:(\d+)/.exec(output);
+      if (match) resolve(match[1]);
+    };
+    child.stdout.on('data', read);
+    child.stderr.on('data', read);
+    exited.then(() => reject(new Error(output)));
+  });
+  return {
+    url: `http://127.0.0.1:${port}`,
+    pid: child.pid,
+    output: () => output,
+    async stop() {
+      child.kill('SIGKILL');
+      await exited;
+      removeFolder(ownFolder);
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { expect } from '@playwright/test';
+import { longHistory, recordOf } from './histories';
+import { verdicts } from './learner';
+
+/** Visits every screen and dialog as a new learner, and calls `look` with a name at each. */
+export async function tour(learner, url, { code, english }, look) {
+  const { page, find } = learner;
+  async function dialog(opener, name) {
+    await find(opener).click();
+    await page.getByRole('dialog').waitFor();
+    await look(name);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  async function at(id, name) {
+    await find(id).first().waitFor();
+    await look(name);
+  }
+
+  await page.goto(url);
+  await at('language-en', 'onboarding');
+  await find('search').fill(english);
+  await find(`language-${code}`).click();
+  await expect(page.locator('html')).toHaveAttribute('lang', code);
+  await at('theme-2', 'themes');
+  await find('start').click();
+  await at('learn', 'play-new');
+  await learner.tab('stats');
+  await look('stats-empty');
+  await learner.tab('play');
+
+  await find('learn').click();
+  await learner.answer(verdicts(6));
+  await at('option', 'question');
+  await learner.pick(false);
+  await at('lesson', 'lesson');
+  await dialog('quit', 'quit');
+  await find('next').click();
+  await expect(find('next')).toHaveCount(0);
+  await learner.answer(verdicts(2, 1));
+  await at('score', 'results');
+  await find('back-to-play').click();
+
+  await learner.tab('profile');
+  await at('language', 'profile');
+  await dialog('language', 'languages');
+  await dialog('reset', 'reset');
+
+  await learner.tab('suggestions');
+  await dialog('word', 'word-picker');
+  await find('suggestion-text').fill('The lesson could show a second example.');
+  await find('send').click();
+  await at('suggestion', 'suggestions');
+
+  await learner.tab('backup');
+  await at('email', 'sign-in');
+  const { token } = await learner.account();
+  await learner.api.put(token, recordOf(longHistory(3000, Date.now(), 12), await learner.profile()));
+  await dialog('back-up', 'conflict');
+  await dialog('delete-account', 'delete-account');
+  await dialog('restore', 'restore');
+  await learner.restore();
+  await look('backup');
+  await learner.tab('stats');
+  await find('chart').locator('svg').first().waitFor();
+  await look('stats');
+  await learner.tab('play');
+  await at('learn', 'play');
+}
