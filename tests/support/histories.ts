@@ -54,3 +54,6 @@ export function recordOf({ cards = [], sessions = [] }, profile = {}) {
   const snapshot = { profile: { ...defaultProfile('en', NOW), ...profile }, cards, sessions };
   return backupRecord(encodePayload(snapshot, Infinity, NOW).payload);
 }
+
+/** A history in which exactly these words are due, in this order. */
+export const dueWords = (wordIds, now = Date.now()) => ({ cards: wordIds.map((id, index) => cardIn(1, id, now - 2 * DAY + index)) });

@@ -64,8 +64,8 @@ export function learnerOn(page, url) {
     },
 
     /** What the device's database holds. Leaves the learner on Play. */
-    async stored() {
-      const { token } = await learner.account();
+    async stored(signedInAs?) {
+      const { token } = signedInAs ?? (await learner.account());
       await learner.tab('backup');
       await Promise.all([
         page.waitForResponse((response) => response.request().method() === 'PUT'),

@@ -1,0 +1,67 @@
+import { device } from '@/src/core/infrastructure/wiring';
+import { failOn } from '@/tests/support/sqlite';
+import { useNoticeStore } from './noticeStore';
+import { useProgressStore } from './progressStore';
+import { beginQuiz, goOn, pick, quitQuiz, useQuizStore } from './quizStore';
+
+jest.mock('@/src/core/infrastructure/wiring', () => ({ device: jest.requireActual('@/tests/support/testDevice').testDevice() }));
+
+const state = useQuizStore.getState;
+const optionId = (position) => state().quiz.questions[state().quiz.session.answers.length].options[position].word.id;
+const sessions = async () => (await device.progress.readHistory()).sessions;
+const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+beforeEach(async () => {
+  device.sql.before = async () => {};
+  await quitQuiz();
+  await device.progress.replaceHistory({ cards: [], sessions: [] }, {});
+  useProgressStore.setState({ cards: new Map() });
+});
+
+test('double taps during a slow write make one session, one answer and one step', async () => {
+  expect(await Promise.all([beginQuiz({ mode: 'new' }), beginQuiz({ mode: 'new' })])).toEqual([true, false]);
+  expect(await beginQuiz({ mode: 'new' })).toBe(false);
+
+  device.sql.before = (sql) => sleep(sql === 'COMMIT' ? 500 : 0);
+  const first = optionId(0);
+  pick(first);
+  expect(state().outcome).not.toBeNull();
+  await sleep(40);
+  pick(optionId(1));
+  const steps = Promise.all([goOn(), goOn()]);
+  await sleep(40);
+  expect(state().quiz.session.answers).toEqual([]);
+  await steps;
+  await goOn();
+
+  expect(state()).toMatchObject({ outcome: null, quiz: { session: { answers: [{ chosenWordId: first }] } } });
+  expect(await sessions()).toMatchObject([{ answers: [{ chosenWordId: first }] }]);
+});
+
+test('after a failed write the learner is told, the quiz waits, and Next saves the answer once', async () => {
+  await beginQuiz({ mode: 'new' });
+  device.sql.before = failOn(/INTO cards/);
+  pick(optionId(0));
+  await goOn();
+  expect(useNoticeStore.getState().failure.code).toBe('save_failed');
+  expect([state().quiz.session.answers.length, useProgressStore.getState().cards.size]).toEqual([0, 0]);
+
+  device.sql.before = async () => {};
+  await Promise.all([goOn(), goOn()]);
+  expect(useNoticeStore.getState().failure).toBeNull();
+  expect([state().quiz.session.answers.length, (await sessions())[0].answers.length]).toEqual([1, 1]);
+});
+
+test.each([
+  [0, []],
+  [1, ['abandoned']],
+  [2, ['finished']],
+])('quitting a quiz of two after %i answers leaves %j', async (answered, states) => {
+  await beginQuiz({ mode: 'mistakes', wordIds: [5, 6] });
+  for (let count = 0; count < answered; count++) {
+    await goOn();
+    pick(optionId(0));
+  }
+  await quitQuiz();
+  expect((await sessions()).map((session) => session.state)).toEqual(states);
+});

@@ -1,0 +1,36 @@
+import { readFileSync } from 'node:fs';
+import { openSync } from 'fontkit';
+import { displayForm } from '../../lib/arabicDisplay';
+import { LANGUAGES } from '../../locales/languages';
+import facts from '../../src/data/facts.json';
+import surahs from '../../src/data/surahs.json';
+import words from '../../src/data/words/en.json';
+
+const fontIn = (path) => openSync(`node_modules/@expo-google-fonts/${path}.ttf`);
+const quran = fontIn('scheherazade-new/400Regular/ScheherazadeNew_400Regular');
+const headwords = words.map(({ arabic }) => displayForm(arabic));
+const phrases = facts.map((fact) => fact[5].slice(2).join(' ').trim());
+
+test('every headword, phrase and surah name shapes without a missing glyph or a stray mark', () => {
+  const texts = [...headwords, ...phrases, ...surahs.map(({ nameArabic }) => nameArabic), 'أُو۟لَٰٓئِكَ'];
+  expect(texts.filter((text) => quran.layout(text).glyphs.some(({ id }) => id === 0))).toEqual([]);
+  // A mark with no letter before it is what shapers draw on a dotted circle.
+  expect(texts.filter((text) => /(^|\s)\p{M}/u.test(text))).toEqual([]);
+  expect(phrases.filter((text) => /[\u0652\u0656\u0657\u065e]/.test(text))).toEqual([]);
+});
+
+test('the silent-letter ring is a small mark in this font, not the large disc that some draw', () => {
+  const ring = quran.glyphForCodePoint(0x06df);
+  expect([ring.advanceWidth, ring.bbox.width / quran.unitsPerEm < 0.2]).toEqual([0, true]);
+});
+
+const FACES = { Arabic: 'noto-naskh-arabic/WEIGHT/NotoNaskhArabic_WEIGHT', Thaana: 'noto-sans-thaana/WEIGHT/NotoSansThaana_WEIGHT' };
+
+test.each(LANGUAGES.filter(({ script }) => script in FACES))('the bundled face has every letter of $english', ({ code, name, script }) => {
+  const text = name + readFileSync(`src/data/words/${code}.json`, 'utf8').match(/"meaning":".*?"/g) + readFileSync(`locales/${code}/common.json`, 'utf8');
+  const letters = [...new Set(text.match(/[\p{scx=Arabic}\p{scx=Thaana}]/gu))];
+  for (const weight of ['400Regular', '700Bold']) {
+    const face = fontIn(FACES[script].replaceAll('WEIGHT', weight));
+    expect(letters.filter((letter) => !face.hasGlyphForCodePoint(letter.codePointAt(0)))).toEqual([]);
+  }
+});

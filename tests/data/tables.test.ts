@@ -1,0 +1,77 @@
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { LANGUAGES, languageOf } from '../../locales/languages';
+import { generate } from '../../scripts/data/generate';
+import { meaningsFile, readMeanings } from '../../scripts/data/meanings';
+import { readWordList } from '../../scripts/data/wordList';
+import { removeFolder, scratchFolder } from '../support/serverProcess';
+
+const words = readWordList('data');
+const tableOf = (code) => readMeanings(meaningsFile('data', code), languageOf(code), words);
+const folder = scratchFolder();
+afterAll(() => removeFolder(folder));
+
+function read(code, text) {
+  writeFileSync(join(folder, 'table.tsv'), text);
+  return readMeanings(join(folder, 'table.tsv'), languageOf(code), words);
+}
+
+const HEADER = 'id\tarabic\tmeaning\n';
+
+test.each([
+  ['de', '', 'is empty'],
+  ['de', 'милость', 'German meanings do not use'],
+  ['ur', 'mercy', 'Urdu meanings do not use'],
+  ['ur', 'كرم', 'U+0643'],
+  ['de', 'Gna\u200bde', 'invisible character U+200B'],
+  ['fa', 'مهر\u200c', 'invisible character U+200C'],
+  ['de', 'a'.repeat(41), 'longer than 40'],
+  ['de', 'a, b, c, d', 'more than 3 senses'],
+  ['de', 'Gnade,', 'empty sense'],
+  ['ar', 'الرحمة', 'contains the headword'],
+  ['de', 'Gnade\tHuld', 'stray tab'],
+  ['de', '"Gnade', 'not closed'],
+])('in %s, the meaning "%s" is refused with its line and cause', (code, meaning, cause) => {
+  const attempt = () => read(code, `${HEADER}\n102\tرَحْمَةٌ\t${meaning}\n`);
+  expect(attempt).toThrow(/table\.tsv:3: /);
+  expect(attempt).toThrow(cause);
+});
+
+test.each([
+  [`${HEADER}101\tرَحْمَةٌ\tGnade`, 'have the rows slipped'],
+  [`${HEADER}5\tفِي\tin\n5\tفِي\tin`, 'listed twice'],
+  [`${HEADER}9999\tفِي\tin`, 'no word has the id'],
+  ['id,arabic,meaning\n5,فِي,in', 'tab-separated'],
+])('a broken table is refused (case %#)', (text, cause) => {
+  expect(() => read('de', text)).toThrow(cause);
+});
+
+test('a table saved from a spreadsheet reads like a clean one', () => {
+  const rows = readFileSync(meaningsFile('data', 'fr'), 'utf8').trim().split('\n');
+  const quoted = rows.map((row) => row.split('\t').map((cell) => `"${cell.normalize('NFD')} "`).join('\t'));
+  expect(read('fr', `\ufeff${quoted.join('\t\r\n\t\t\t\r\n')}\r\n\r\n`)).toEqual(tableOf('fr'));
+});
+
+test('a comma from another keyboard becomes the script’s own', () => {
+  expect(read('ur', `${HEADER}102\tرَحْمَةٌ\tرحمت,مہربانی`).get(102)).toBe('رحمت، مہربانی');
+});
+
+test.each([
+  ['words.tsv', 'قَالَ\t', 'قال\t', /words\.tsv:8: .*no vowel/],
+  ['words.tsv', '7\tقَالَ', '7\tفِي', /words\.tsv:8: .*listed twice/],
+  ['words.tsv', 'قول\tverb', 'قول\tverbal', /words\.tsv:8: .*class/],
+  ['counts.tsv', '\t3226\t', '\t3227\t', /counts\.tsv:2: .*add up/],
+  ['synonyms.tsv', 'words\n', 'words\nfear\tخاف، فِي\n', /synonyms\.tsv:2: .*not a headword/],
+])('a bad row in %s stops the build (case %#)', (file, good, bad, message) => {
+  cpSync('data', folder, { recursive: true });
+  writeFileSync(join(folder, file), readFileSync(join('data', file), 'utf8').replace(good, bad));
+  expect(() => generate(folder, [])).toThrow(message);
+});
+
+test.each(LANGUAGES.slice(1))('$english has no English left in place', ({ code }) => {
+  const english = tableOf('en');
+  const same = [...tableOf(code)].filter(([id, meaning]) => meaning === english.get(id) && words.find((word) => word.id === id).wordClass !== 'name');
+  // Related languages do share single words, such as French "rare", but never a phrase, and never many.
+  expect(same.filter(([, meaning]) => meaning.replaceAll(', ', '').includes(' '))).toEqual([]);
+  expect(same.length).toBeLessThan(code === 'fr' ? 70 : 25);
+});

@@ -1,0 +1,40 @@
+import { configure } from '@testing-library/react-native';
+
+// Native modules only. Everything above them is the app's own code, on real SQL.
+jest.mock('expo-sqlite', () => {
+  const sql = jest.requireActual('./sqlite').openSqlite();
+  return { sql, openDatabaseAsync: async () => sql };
+});
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { scheme: 'test', hostUri: 'laptop.local:8081' } } };
+});
+
+jest.mock('expo-font', () => ({ loadAsync: jest.fn(async () => {}), isLoaded: () => true }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+
+// There is no layout under Jest, so FlashList is told the size of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+
+// Hermes has none of these, and Node would hide that.
+for (const name of ['PluralRules', 'DisplayNames', 'Segmenter', 'RelativeTimeFormat', 'ListFormat', 'Locale']) delete Intl[name];
+
+configure({ asyncUtilTimeout: 20_000 });
