@@ -18,7 +18,8 @@ export default {
   darkMode: 'class',
   theme: {
     spacing,
+    borderRadius: { xl: '12px', '2xl': '16px', '3xl': '24px', full: '9999px' },
     colors: { ...colors, transparent: 'transparent' },
-    extend: { maxWidth: { content: '720px', dialog: '440px' } },
+    extend: { maxWidth: { content: '720px' } },
   },
 } satisfies Config;

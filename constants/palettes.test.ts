@@ -8,7 +8,8 @@ function luminance(hex) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
 }
 
-const contrast = (first, second) => Math.max(luminance(first) / luminance(second), luminance(second) / luminance(first));
+const contrast = (first, second) =>
+  Math.max(luminance(first) / luminance(second), luminance(second) / luminance(first));
 
 /** Each text colour, with every ground that it is drawn on. */
 const GROUNDS = {
@@ -25,8 +26,12 @@ const PALETTES = [1, 2, 3, 4].flatMap((theme) => ['light', 'dark'].map((scheme) 
 test.each(PALETTES)('in theme %i %s, all text reaches 4.5:1 with each accent', (theme, scheme) => {
   const weak = Object.keys(ACCENTS[scheme]).flatMap((area) => {
     const palette = paletteOf(theme, scheme, area);
-    const pairs = Object.entries(GROUNDS).flatMap(([text, grounds]) => grounds.map((ground) => [text, ground]));
-    return pairs.filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5).map((pair) => `${area}: ${pair.join(' on ')}`);
+    const pairs = Object.entries(GROUNDS).flatMap(([text, grounds]) =>
+      grounds.map((ground) => [text, ground]),
+    );
+    return pairs
+      .filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5)
+      .map((pair) => `${area}: ${pair.join(' on ')}`);
   });
   expect(weak).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { QuizRequest } from '@/src/core/domain/wordChoice';
 import { beginQuiz } from '@/stores/quizStore';
 
+/** Opens a new quiz, or the one that is running. */
 export async function openQuiz(request: QuizRequest): Promise<void> {
-  if (await beginQuiz(request)) router.push('/quiz');
+  if (await beginQuiz(request)) router.navigate('/quiz');
 }

@@ -1,19 +1,24 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+let guard: ((event: PopStateEvent) => void) | undefined;
+
+// The entry file loads this before the router listens, since the router must not see a step that is undone.
+addEventListener('popstate', (event) => guard?.(event));
+
 /** While enabled, the browser's Back is undone and calls `onBack` instead. */
 export function useBackGuard(onBack: () => void, isEnabled: boolean): void {
   const pathname = usePathname();
   useEffect(() => {
     if (!isEnabled) return;
-    const undo = (event: PopStateEvent): void => {
+    guard = (event) => {
       event.stopImmediatePropagation();
       if (location.pathname === pathname) return;
       history.forward();
       onBack();
     };
-    // Capturing puts this ahead of the router's own listener, which must not see the step.
-    addEventListener('popstate', undo, true);
-    return () => removeEventListener('popstate', undo, true);
+    return () => {
+      guard = undefined;
+    };
   }, [onBack, isEnabled, pathname]);
 }

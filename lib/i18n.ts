@@ -23,14 +23,12 @@ const numbers: FormatterModule = {
 export const i18n = createInstance();
 
 // No fallback language is loaded: a test holds every catalogue complete.
-void i18n
-  .use(numbers)
-  .init({
-    resources: {},
-    fallbackLng: false,
-    initAsync: false,
-    interpolation: { escapeValue: false, alwaysFormat: true },
-  });
+void i18n.use(numbers).init({
+  resources: {},
+  fallbackLng: false,
+  initAsync: false,
+  interpolation: { escapeValue: false, alwaysFormat: true },
+});
 
 export async function loadMessages({ code }: Language): Promise<void> {
   if (!i18n.hasResourceBundle(code, 'translation'))

@@ -9,11 +9,24 @@ beforeAll(() => Promise.all(LANGUAGES.map(loadMessages)));
 const wording = (code) => wordingIn(languageOf(code));
 
 test('exactly six languages run right to left', () => {
-  expect(LANGUAGES.filter(({ code }) => wording(code).direction === 'rtl').map(({ code }) => code)).toEqual(['ar', 'ur', 'fa', 'dv', 'sd', 'ps']);
+  expect(LANGUAGES.filter(({ code }) => wording(code).direction === 'rtl').map(({ code }) => code)).toEqual([
+    'ar',
+    'ur',
+    'fa',
+    'dv',
+    'sd',
+    'ps',
+  ]);
 });
 
 test('numbers take local digits, also inside messages', () => {
-  expect(['en', 'ar', 'ur', 'hi', 'bn'].map((code) => wording(code).number(1907))).toEqual(['1907', '١٩٠٧', '۱۹۰۷', '१९०७', '১৯০৭']);
+  expect(['en', 'ar', 'ur', 'hi', 'bn'].map((code) => wording(code).number(1907))).toEqual([
+    '1907',
+    '١٩٠٧',
+    '۱۹۰۷',
+    '१९०७',
+    '১৯০৭',
+  ]);
   expect(wording('ur').t('play.words', { count: 23 })).toContain('۲۳');
   expect(wording('de').percent(12.34, 1)).toMatch(/^12,3\s%$/);
   expect(wording('tr').percent(25)).toBe('%25');

@@ -43,12 +43,10 @@ export function replyWithError(
       .headers(error.headers)
       .send({ code: error.code, message: error.message });
   } else if (error.statusCode === 413) {
-    reply
-      .status(413)
-      .send({
-        code: 'too_large',
-        message: `The body is larger than ${request.routeOptions.bodyLimit} bytes.`,
-      });
+    reply.status(413).send({
+      code: 'too_large',
+      message: `The body is larger than ${request.routeOptions.bodyLimit} bytes.`,
+    });
   } else if (error.statusCode && error.statusCode < 500) {
     reply.status(error.statusCode).send({ code: 'invalid_request', message: error.message });
   } else {

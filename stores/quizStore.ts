@@ -23,11 +23,11 @@ let isStarting = false;
 /** Whether the current outcome has been written. */
 let written = Promise.resolve(true);
 
-export const isRunning = (quiz: Quiz | null): quiz is Quiz => quiz?.session.state === 'active';
+const isRunning = (quiz: Quiz | null): quiz is Quiz => quiz?.session.state === 'active';
 
-/** Resolves to whether a quiz began. A second tap while one starts or runs does nothing. */
+/** Resolves to whether there is a quiz to show. A second tap while one starts or runs begins no other. */
 export async function beginQuiz(request: QuizRequest): Promise<boolean> {
-  if (isStarting || isRunning(getState().quiz)) return false;
+  if (isStarting || isRunning(getState().quiz)) return !isStarting;
   isStarting = true;
   await orNotify('load_failed', async () => {
     const quiz = await startQuiz(

@@ -28,7 +28,7 @@ export function ScoreRing({ score }: { score: number }): ReactElement {
           )}
         </Svg>
       </View>
-      <AppText size="title" bold testID="score" maxFontSizeMultiplier={1.3}>
+      <AppText size="title" bold testID="score">
         {useWording().percent(score)}
       </AppText>
     </View>

@@ -6,6 +6,9 @@ import { directionOf, type Language } from '@/lib/languages';
 
 const SIZES = { tab: 10, caption: 12, label: 14, body: 16, heading: 18, title: 20, page: 26 } as const;
 
+/** With larger text chosen, titles grow less, so that the page below them stays in view. Tabs share one row. */
+const MOST_GROWTH: Partial<Record<keyof typeof SIZES, number>> = { tab: 1, heading: 1.6, title: 1.4, page: 1.2 };
+
 export const TONES = {
   ink: 'text-ink',
   muted: 'text-muted',
@@ -47,10 +50,10 @@ export function AppText({
   const fontFamily = familyFor(shown.script, bold);
   // Naskh is small for its size.
   const points = SIZES[size] + (shown.script === 'Arabic' ? 1 : 0);
-  // Five tab labels share one row, so they alone ignore the text size setting.
-  const scales = size !== 'tab';
+  const mostGrowth = MOST_GROWTH[size] ?? 2;
+  // A browser's text size setting reaches only lengths in rem.
   const length = (value: number): number =>
-    isWeb && scales ? (`${value / 16}rem` as unknown as number) : value;
+    isWeb ? (`min(${value / 16}rem, ${value * mostGrowth}px)` as unknown as number) : value;
   // A phone mirrors "left" in a right-to-left layout; a browser does not.
   const start = isWeb && wording.direction === 'rtl' ? 'right' : 'left';
   const style: TextStyle = {
@@ -64,7 +67,7 @@ export function AppText({
     <Text
       {...text}
       {...spokenAs(shown.code, direction)}
-      allowFontScaling={scales}
+      maxFontSizeMultiplier={mostGrowth}
       className={`${TONES[tone]} ${className}`}
       style={style}
     />

@@ -11,8 +11,9 @@ import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { ThemeScope } from './ThemeScope';
 
-const AWAY = { opacity: 0, translateY: 24, scale: 0.94 };
-const HERE = { opacity: 1, translateY: 0, scale: 1 };
+// No scaling: a list inside would measure itself too narrow.
+const AWAY = { opacity: 0, translateY: 24 };
+const HERE = { opacity: 1, translateY: 0 };
 const MOVING = {
   enter: { from: AWAY, to: HERE },
   leave: { from: HERE, to: AWAY },
@@ -55,7 +56,7 @@ export function Dialog({ isOpen, title, onClose, actions, children }: Props): Re
       backdropTransitionOutTiming={motion.close}
       backdropOpacity={0.55}
       avoidKeyboard
-      style={{ marginHorizontal: 16, marginTop: top + 16, marginBottom: bottom + 16 }}
+      style={{ margin: 8, marginTop: top + 16, marginBottom: bottom + 16 }}
     >
       <ThemeScope
         style={{

@@ -11,8 +11,9 @@ export function TextBox({ className = '', ...input }: TextInputProps): ReactElem
   return (
     <TextInput
       {...input}
+      {...(Platform.OS === 'web' && !input.value && { dir: direction })}
       placeholderTextColor={usePalette().muted}
-      className={`min-h-12 py-2.5 text-ink ${className}`}
+      className={`min-h-12 py-2.5 text-ink placeholder:text-muted ${className}`}
       style={{
         fontSize: 16,
         fontFamily: isLatinOnly ? undefined : familyFor(language.script, false),

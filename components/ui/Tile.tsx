@@ -12,7 +12,7 @@ export function Tile({
   testID?: string;
 }): ReactElement {
   return (
-    <View accessible className="min-w-[76px] grow gap-0.5 rounded-2xl bg-page p-3">
+    <View accessible className="min-w-[76px] flex-1 gap-0.5 rounded-2xl bg-page px-1 py-3">
       <AppText size="title" tone="accent" bold center testID={testID}>
         {figure}
       </AppText>

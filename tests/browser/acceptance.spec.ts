@@ -25,7 +25,10 @@ test.describe(() => {
 
     const listed = new Set();
     await learner.scrollTo('surah-114', async () => {
-      for (const id of await page.getByTestId(/^surah-\d+$/).evaluateAll((rows) => rows.map((row) => row.dataset.testid))) listed.add(id);
+      for (const id of await page
+        .getByTestId(/^surah-\d+$/)
+        .evaluateAll((rows) => rows.map((row) => row.dataset.testid)))
+        listed.add(id);
     });
     expect([...listed]).toEqual(range(114).map((number) => `surah-${number}`));
   });
@@ -37,7 +40,8 @@ test('2. New-word quiz', async ({ learner }) => {
   const questions = await learner.answer(verdicts(10));
   expect(questions.map(({ word }) => word.frequencyRank)).toEqual(range(10));
   const german = wordsIn('de').map(({ meaning }) => meaning);
-  for (const { options } of questions) expect(new Set(options.filter((option) => german.includes(option))).size).toBe(4);
+  for (const { options } of questions)
+    expect(new Set(options.filter((option) => german.includes(option))).size).toBe(4);
 });
 
 test('3. Wrong answer', async ({ page, learner }) => {
@@ -49,7 +53,9 @@ test('3. Wrong answer', async ({ page, learner }) => {
   await expect(learner.find('due-status')).toHaveText(/^Nothing due; next review at 10:1\d$/);
 
   const { cards, sessions } = await learner.stored();
-  expect(cards).toMatchObject([{ wordId: word.id, box: 0, dueAt: sessions[0].answers[0].answeredAt + 10 * MINUTE }]);
+  expect(cards).toMatchObject([
+    { wordId: word.id, box: 0, dueAt: sessions[0].answers[0].answeredAt + 10 * MINUTE },
+  ]);
   await page.clock.fastForward(11 * MINUTE);
   await expect(learner.find('due-count')).toHaveText('1');
   await learner.find('review').click();
@@ -91,7 +97,9 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     } else {
       const piece = page.getByTestId('celebration').locator('div').last();
       await expect(piece).toHaveCSS('opacity', '0');
-      expect(await piece.evaluate((element) => new DOMMatrix(getComputedStyle(element).transform).m42)).toBeGreaterThan(100);
+      expect(
+        await piece.evaluate((element) => new DOMMatrix(getComputedStyle(element).transform).m42),
+      ).toBeGreaterThan(100);
     }
   });
 }
@@ -152,7 +160,11 @@ test('9. Backup and restore', async ({ browser, server, learner }) => {
   async function statsOf(someone) {
     await someone.tab('stats');
     await expect(someone.find('chart')).toHaveAccessibleName(/: \d/);
-    return [await totalsOf(someone), await someone.find('chart').getAttribute('aria-label'), await someone.find('surah-bar-2').textContent()];
+    return [
+      await totalsOf(someone),
+      await someone.find('chart').getAttribute('aria-label'),
+      await someone.find('surah-bar-2').textContent(),
+    ];
   }
   await learner.openWith(longHistory(4000, Date.now(), 20), { themeId: 4, quizLength: 20 });
   await learner.find('learn').click();
@@ -170,7 +182,10 @@ test('9. Backup and restore', async ({ browser, server, learner }) => {
 
   const { createdAt } = (await learner.api.get(token)).body;
   const restored = await reinstalled.stored({ token });
-  expect(restored).toEqual({ ...original, profile: { ...original.profile, lastBackupAt: Date.parse(createdAt) } });
+  expect(restored).toEqual({
+    ...original,
+    profile: { ...original.profile, lastBackupAt: Date.parse(createdAt) },
+  });
   await reinstalled.page.context().close();
 });
 

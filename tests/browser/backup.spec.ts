@@ -2,7 +2,10 @@ import { PASSWORD } from '../support/api';
 import { expect, skipTo, startClock, test } from '../support/browser';
 import { cardIn, dueWords, range, recordOf } from '../support/histories';
 
-test('a new phone sends nothing over 300 learned words until the learner has seen both sides and chosen', async ({ page, learner }) => {
+test('a new phone sends nothing over 300 learned words until the learner has seen both sides and chosen', async ({
+  page,
+  learner,
+}) => {
   const { find, api } = learner;
   const account = await api.signUp();
   const record = recordOf({ cards: range(300).map((id) => cardIn(3, id)) });
@@ -42,7 +45,10 @@ test('after signing up, Restore finds no backup and changes nothing', async ({ l
   await expect(find('due-status')).toContainText('next review');
 });
 
-test('a refusal is explained, a revoked token asks to sign in again, and the account can be deleted', async ({ page, learner }) => {
+test('a refusal is explained, a revoked token asks to sign in again, and the account can be deleted', async ({
+  page,
+  learner,
+}) => {
   const { find, api } = learner;
   await learner.openWith(dueWords([1]));
   const account = await learner.account();
@@ -69,7 +75,10 @@ test('a refusal is explained, a revoked token asks to sign in again, and the acc
   await expect(find('due-count')).toHaveText('1');
 });
 
-test('answers on either side of the clock change stand on their own dates among 14', async ({ page, learner }) => {
+test('answers on either side of the clock change stand on their own dates among 14', async ({
+  page,
+  learner,
+}) => {
   await startClock(page, Date.parse('2027-10-30T00:30+02:00'));
   await learner.open();
   for (const next of ['2027-10-31T23:30+01:00', '2027-11-02T12:00+01:00']) {
@@ -79,6 +88,10 @@ test('answers on either side of the clock change stand on their own dates among 
     await skipTo(page, Date.parse(next));
   }
   await learner.tab('stats');
-  const dates = [...range(12, 20).map((date) => `${date} October: ${date >= 30 ? 1 : 0}`), '1 November: 0', '2 November: 0'];
+  const dates = [
+    ...range(12, 20).map((date) => `${date} October: ${date >= 30 ? 1 : 0}`),
+    '1 November: 0',
+    '2 November: 0',
+  ];
   await expect(learner.find('chart')).toHaveAccessibleName(dates.join('; '));
 });

@@ -3,8 +3,15 @@ import { languageOf } from '../../locales/languages';
 import { expect, test } from '../support/browser';
 import { tour } from '../support/tour';
 
-for (const [code, colorScheme] of [['de', 'light'], ['ur', 'dark']]) {
-  test(`axe finds nothing serious on any screen (${code}, ${colorScheme})`, async ({ page, server, learner }) => {
+for (const [code, colorScheme] of [
+  ['de', 'light'],
+  ['ur', 'dark'],
+]) {
+  test(`axe finds nothing serious on any screen (${code}, ${colorScheme})`, async ({
+    page,
+    server,
+    learner,
+  }) => {
     test.slow();
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     const problems = [];
@@ -22,7 +29,12 @@ function watchForMotion() {
   const looks = new WeakMap();
   window.moving = new Set();
   for (const event of ['animationstart', 'transitionstart']) {
-    addEventListener(event, ({ target }) => parseFloat(getComputedStyle(target)[event.replace('start', 'Duration')]) > 0 && window.moving.add(target.outerHTML.slice(0, 150)));
+    addEventListener(
+      event,
+      ({ target }) =>
+        parseFloat(getComputedStyle(target)[event.replace('start', 'Duration')]) > 0 &&
+        window.moving.add(target.outerHTML.slice(0, 150)),
+    );
   }
   new MutationObserver((changes) => {
     for (const { target } of changes) {
@@ -32,8 +44,15 @@ function watchForMotion() {
   }).observe(document, { subtree: true, attributeFilter: ['style'] });
 }
 
-for (const [reducedMotion, moves] of [['reduce', false], ['no-preference', true]]) {
-  test(`with reduced motion at ${reducedMotion}, ${moves ? 'something' : 'nothing'} on the screens animates`, async ({ page, server, learner }) => {
+for (const [reducedMotion, moves] of [
+  ['reduce', false],
+  ['no-preference', true],
+]) {
+  test(`with reduced motion at ${reducedMotion}, ${moves ? 'something' : 'nothing'} on the screens animates`, async ({
+    page,
+    server,
+    learner,
+  }) => {
     await page.emulateMedia({ reducedMotion });
     await page.addInitScript(watchForMotion);
     await tour(learner, server.url, languageOf('en'), () => page.waitForTimeout(300));
@@ -42,17 +61,29 @@ for (const [reducedMotion, moves] of [['reduce', false], ['no-preference', true]
   });
 }
 
-test('the app calls no other host, and its own backend only from Backup and Suggestions', async ({ page, context, server, learner }) => {
+test('the app calls no other host, and its own backend only from Backup and Suggestions', async ({
+  page,
+  context,
+  server,
+  learner,
+}) => {
   const requests = [];
   const calls = {};
   context.on('request', (request) => requests.push(request));
   let seen = 0;
   await tour(learner, server.url, languageOf('en'), async (screen) => {
     await page.waitForTimeout(200);
-    const paths = requests.slice(seen).map((request) => new URL(request.url()).pathname).filter((path) => !path.includes('.') && path !== '/');
+    const paths = requests
+      .slice(seen)
+      .map((request) => new URL(request.url()).pathname)
+      .filter((path) => !path.includes('.') && path !== '/');
     seen = requests.length;
     if (paths.length > 0) calls[screen] = [...new Set(paths)];
   });
   expect(requests.map((request) => request.url()).filter((url) => !url.startsWith(server.url))).toEqual([]);
-  expect(calls).toEqual({ suggestions: ['/suggestions'], conflict: ['/auth/signin', '/backup'], backup: ['/backup'] });
+  expect(calls).toEqual({
+    suggestions: ['/suggestions'],
+    conflict: ['/auth/signin', '/backup'],
+    backup: ['/backup'],
+  });
 });

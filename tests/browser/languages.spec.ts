@@ -3,11 +3,17 @@ import { dueWords } from '../support/histories';
 import { isWhole } from '../support/ink';
 import { messagesIn, verdicts, wordsIn } from '../support/learner';
 
-const longestIn = (lang, count) => wordsIn(lang).sort((a, b) => b.meaning.length - a.meaning.length).slice(0, count);
+const longestIn = (lang, count) =>
+  wordsIn(lang)
+    .sort((a, b) => b.meaning.length - a.meaning.length)
+    .slice(0, count);
 const leftOf = async (locator) => (await locator.boundingBox()).x;
 
 for (const lang of ['fa', 'hi']) {
-  test(`a two-line option in ${lang} is whole at 320 wide, and its button grows`, async ({ page, learner }) => {
+  test(`a two-line option in ${lang} is whole at 320 wide, and its button grows`, async ({
+    page,
+    learner,
+  }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await learner.openWith(dueWords(longestIn(lang, 6).map(({ id }) => id)), { lang });
     await learner.find('review').click();
@@ -24,7 +30,10 @@ for (const lang of ['fa', 'hi']) {
   });
 }
 
-test('at 200% text on 320×568, the longest Tamil options are whole, and Next and the tabs can be used', async ({ page, learner }) => {
+test('at 200% text on 320×568, the longest Tamil options are whole, and Next and the tabs can be used', async ({
+  page,
+  learner,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await learner.openWith(dueWords(longestIn('ta', 4).map(({ id }) => id)), { lang: 'ta' });
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
@@ -44,12 +53,18 @@ test('at 200% text on 320×568, the longest Tamil options are whole, and Next an
   }
 });
 
-test('Urdu mirrors the app at once and German turns it back, with history kept and no other language loaded', async ({ page, learner }) => {
+test('Urdu mirrors the app at once and German turns it back, with history kept and no other language loaded', async ({
+  page,
+  learner,
+}) => {
   const { find } = learner;
   const loaded = [];
-  page.on('request', (request) => loaded.push(...(/\/web\/([a-z]{2})-/.exec(request.url())?.slice(1) ?? [])));
+  page.on('request', (request) => loaded.push(...(/\/web\/([a-z]{2})-[0-9a-f]{32}/.exec(request.url())?.slice(1) ?? [])));
   await learner.openWith(dueWords([1, 2, 3]));
-  for (const [code, name, count, isMirrored] of [['ur', 'urdu', '۳', true], ['de', 'Deutsch', '3', false]]) {
+  for (const [code, name, count, isMirrored] of [
+    ['ur', 'urdu', '۳', true],
+    ['de', 'Deutsch', '3', false],
+  ]) {
     await learner.chooseLanguage(code, name);
     await expect(find('tab-play')).toHaveText(messagesIn(code).tabs.play);
     expect((await leftOf(find('tab-play'))) > (await leftOf(find('tab-stats')))).toBe(isMirrored);
@@ -67,7 +82,11 @@ test('Urdu mirrors the app at once and German turns it back, with history kept a
 test.describe('on an Arabic phone', () => {
   test.use({ locale: 'ar-EG' });
 
-  test('English runs left to right with its own digits, and the word right to left', async ({ page, server, learner }) => {
+  test('English runs left to right with its own digits, and the word right to left', async ({
+    page,
+    server,
+    learner,
+  }) => {
     await page.goto(server.url);
     await expect(page.getByRole('radio').first()).toContainText('العربية');
     await learner.find('language-en').click();
@@ -85,7 +104,10 @@ test('the language list and the word picker find what people type', async ({ pag
   await learner.chooseLanguage('tr', 'TÜRKÇE');
   await learner.tab('suggestions');
   await learner.find('word').click();
-  for (const [typed, found] of [['کتاب', 'كِتَاب'], ['İMAN', 'إِيمَان']]) {
+  for (const [typed, found] of [
+    ['کتاب', 'كِتَاب'],
+    ['İMAN', 'إِيمَان'],
+  ]) {
     await learner.find('search').fill(typed);
     await expect(learner.find('word-hit').first()).toContainText(found);
   }

@@ -20,18 +20,41 @@ test('a recount splits, merges and ranks by the corrections, and counts a compou
     ['90:1:2:1', 'aa', 'N', 'LEM:a|MS'],
     ['90:1:3:1', 'cc', 'N', 'LEM:c|MP'],
   ];
-  const lemmas = ['lemma\troot\tonly\tid', 'a\t\t\t1', 'a\t\ttag=FS\t2', 'a\t\tat=90:1:2\t0', 'b\t\t\t2', 'c\t\t\t1', 'PRON\t\t\t3'];
+  const lemmas = [
+    'lemma\troot\tonly\tid',
+    'a\t\t\t1',
+    'a\t\ttag=FS\t2',
+    'a\t\tat=90:1:2\t0',
+    'b\t\t\t2',
+    'c\t\t\t1',
+    'PRON\t\t\t3',
+  ];
   writeFileSync(join(folder, 'corpus.txt'), corpus.map((row) => row.join('\t')).join('\r\n'));
   writeFileSync(join(folder, 'lemmas.tsv'), lemmas.join('\n'));
-  const words = [[2, 2, 2], [1, 2, 1], [3, 90, 1]].map(([id, surah, word]) => ({ id, example: { surah, ayah: 1, word } }));
+  const words = [
+    [2, 2, 2],
+    [1, 2, 1],
+    [3, 90, 1],
+  ].map(([id, surah, word]) => ({ id, example: { surah, ayah: 1, word } }));
 
   const table = countTable(occurrencesOf(readStems(join(folder, 'corpus.txt')), words, folder), words);
   removeFolder(folder);
-  expect(table.trim().split('\n').slice(1)).toEqual(['1\t1\t2\t2\t2:1 90:1', '2\t2\t2\t1\t2:2', '3\t3\t1\t1\t90:1']);
+  expect(table.trim().split('\n').slice(1)).toEqual([
+    '1\t1\t2\t2\t2:1 90:1',
+    '2\t2\t2\t1\t2:2',
+    '3\t3\t1\t1\t90:1',
+  ]);
 });
 
 test('a meaning is attested by an inflected form in its own verses, but not by a word that is everywhere', () => {
-  const verses = new Map(range(50).map((number) => [`1:${number}`, number <= 3 ? 'und seine Barmherzigkeit' : 'und seine Strafe']));
+  const verses = new Map(
+    range(50).map((number) => [`1:${number}`, number <= 3 ? 'und seine Barmherzigkeit' : 'und seine Strafe']),
+  );
   const isAttested = attestation({ verses, versesOf: () => ['1:1', '1:2', '1:3', '1:4'] });
-  expect(['barmherzig', 'seine', 'Strafe', 'Garten'].map((meaning) => isAttested(1, meaning))).toEqual([true, false, false, false]);
+  expect(['barmherzig', 'seine', 'Strafe', 'Garten'].map((meaning) => isAttested(1, meaning))).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
 });

@@ -24,13 +24,22 @@ test('the silent-letter ring is a small mark in this font, not the large disc th
   expect([ring.advanceWidth, ring.bbox.width / quran.unitsPerEm < 0.2]).toEqual([0, true]);
 });
 
-const FACES = { Arabic: 'noto-naskh-arabic/WEIGHT/NotoNaskhArabic_WEIGHT', Thaana: 'noto-sans-thaana/WEIGHT/NotoSansThaana_WEIGHT' };
+const FACES = {
+  Arabic: 'noto-naskh-arabic/WEIGHT/NotoNaskhArabic_WEIGHT',
+  Thaana: 'noto-sans-thaana/WEIGHT/NotoSansThaana_WEIGHT',
+};
 
-test.each(LANGUAGES.filter(({ script }) => script in FACES))('the bundled face has every letter of $english', ({ code, name, script }) => {
-  const text = name + readFileSync(`src/data/words/${code}.json`, 'utf8').match(/"meaning":".*?"/g) + readFileSync(`locales/${code}/common.json`, 'utf8');
-  const letters = [...new Set(text.match(/[\p{scx=Arabic}\p{scx=Thaana}]/gu))];
-  for (const weight of ['400Regular', '700Bold']) {
-    const face = fontIn(FACES[script].replaceAll('WEIGHT', weight));
-    expect(letters.filter((letter) => !face.hasGlyphForCodePoint(letter.codePointAt(0)))).toEqual([]);
-  }
-});
+test.each(LANGUAGES.filter(({ script }) => script in FACES))(
+  'the bundled face has every letter of $english',
+  ({ code, name, script }) => {
+    const text =
+      name +
+      readFileSync(`src/data/words/${code}.json`, 'utf8').match(/"meaning":".*?"/g) +
+      readFileSync(`locales/${code}/common.json`, 'utf8');
+    const letters = [...new Set(text.match(/[\p{scx=Arabic}\p{scx=Thaana}]/gu))];
+    for (const weight of ['400Regular', '700Bold']) {
+      const face = fontIn(FACES[script].replaceAll('WEIGHT', weight));
+      expect(letters.filter((letter) => !face.hasGlyphForCodePoint(letter.codePointAt(0)))).toEqual([]);
+    }
+  },
+);

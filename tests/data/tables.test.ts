@@ -48,7 +48,12 @@ test.each([
 
 test('a table saved from a spreadsheet reads like a clean one', () => {
   const rows = readFileSync(meaningsFile('data', 'fr'), 'utf8').trim().split('\n');
-  const quoted = rows.map((row) => row.split('\t').map((cell) => `"${cell.normalize('NFD')} "`).join('\t'));
+  const quoted = rows.map((row) =>
+    row
+      .split('\t')
+      .map((cell) => `"${cell.normalize('NFD')} "`)
+      .join('\t'),
+  );
   expect(read('fr', `\ufeff${quoted.join('\t\r\n\t\t\t\r\n')}\r\n\r\n`)).toEqual(tableOf('fr'));
 });
 
@@ -70,7 +75,10 @@ test.each([
 
 test.each(LANGUAGES.slice(1))('$english has no English left in place', ({ code }) => {
   const english = tableOf('en');
-  const same = [...tableOf(code)].filter(([id, meaning]) => meaning === english.get(id) && words.find((word) => word.id === id).wordClass !== 'name');
+  const same = [...tableOf(code)].filter(
+    ([id, meaning]) =>
+      meaning === english.get(id) && words.find((word) => word.id === id).wordClass !== 'name',
+  );
   // Related languages do share single words, such as French "rare", but never a phrase, and never many.
   expect(same.filter(([, meaning]) => meaning.replaceAll(', ', '').includes(' '))).toEqual([]);
   expect(same.length).toBeLessThan(code === 'fr' ? 70 : 25);

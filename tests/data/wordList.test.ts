@@ -15,8 +15,21 @@ const wordFor = (arabic) => words.find((word) => word.arabic === arabic.normaliz
 
 // As corpus.quran.com publishes them.
 const PUBLISHED = {
-  مِنْ: 3226, ٱللَّه: 2699, فِي: 1701, إِنَّ: 1682, عَلَى: 1445, رَبٌّ: 975, إِلَى: 742, أَرْضٌ: 461,
-  قَوْمٌ: 383, آيَةٌ: 382, رَسُولٌ: 332, عَذَابٌ: 322, سَمَاءٌ: 310, نَفْسٌ: 295, كِتَابٌ: 260,
+  مِنْ: 3226,
+  ٱللَّه: 2699,
+  فِي: 1701,
+  إِنَّ: 1682,
+  عَلَى: 1445,
+  رَبٌّ: 975,
+  إِلَى: 742,
+  أَرْضٌ: 461,
+  قَوْمٌ: 383,
+  آيَةٌ: 382,
+  رَسُولٌ: 332,
+  عَذَابٌ: 322,
+  سَمَاءٌ: 310,
+  نَفْسٌ: 295,
+  كِتَابٌ: 260,
 };
 
 test.each(Object.entries(PUBLISHED))('%s occurs %i times, as published', (arabic, frequency) => {
@@ -31,13 +44,18 @@ test('it is the 1,900 most frequent words, and then only words of the surahs tha
   expect(words.length).toBeGreaterThanOrEqual(1900);
   expect(words.length).toBeLessThanOrEqual(1960);
   expect(words.filter((word, index) => word.frequency > words[index - 1]?.frequency)).toEqual([]);
-  expect(words.slice(1900).filter((word) => !word.surahs.some(([surah]) => surah === 1 || surah >= 105))).toEqual([]);
+  expect(
+    words.slice(1900).filter((word) => !word.surahs.some(([surah]) => surah === 1 || surah >= 105)),
+  ).toEqual([]);
 });
 
 test('verbs are in the perfect, and the corpus’s broken lemmas are mended, merged or split', () => {
   const verbs = words.filter((word) => word.wordClass === 'verb').map((word) => word.arabic);
   // Only these two commands have no perfect.
-  expect(verbs.filter((arabic) => !/(\u064e\u0651?|[اى])$/.test(arabic) || arabic === 'تَعَالَ')).toEqual(['تَعَالَ', 'هَاتِ']);
+  expect(verbs.filter((arabic) => !/(\u064e\u0651?|[اى])$/.test(arabic) || arabic === 'تَعَالَ')).toEqual([
+    'تَعَالَ',
+    'هَاتِ',
+  ]);
   const expected = 'أَحَبَّ جَرَى تَوَكَّلَ شَعَرَ اِسْتَعَانَ أَدْخَلَ مُتَّقٍ هَوًى صَاحِبٌ هَٰذَا ذَٰلِكَ أُولَٰئِكَ تِلْكَ آخِرَةٌ آخِرٌ هُوَ نَحْنُ'.split(' ');
   expect(expected.filter((arabic) => !wordFor(arabic))).toEqual([]);
   expect(['أَصْحَابٌ', 'آبَاءٌ', 'رِجَالٌ'].filter(wordFor)).toEqual([]);
@@ -45,7 +63,8 @@ test('verbs are in the perfect, and the corpus’s broken lemmas are mended, mer
 
 test('every surah lists its words, and their occurrences add up to each word’s frequency', () => {
   const totals = new Map();
-  for (const [id, occurrences] of surahs.flatMap((surah) => surah.words)) totals.set(id, (totals.get(id) ?? 0) + occurrences);
+  for (const [id, occurrences] of surahs.flatMap((surah) => surah.words))
+    totals.set(id, (totals.get(id) ?? 0) + occurrences);
   expect(surahs.filter((surah) => surah.words.length > 0)).toHaveLength(114);
   expect(words.filter((word) => totals.get(word.id) !== word.frequency)).toEqual([]);
 });
@@ -53,24 +72,38 @@ test('every surah lists its words, and their occurrences add up to each word’s
 test('every phrase is quran-json’s text letter for letter, and its highlight holds the letters of its word', () => {
   const standIns = { '\u08f0': '\u0657', '\u08f1': '\u065e', '\u08f2': '\u0656', '\u06df': '\u0652' };
   // Weak letters and hamza change or vanish as a word inflects, and a doubled letter may be written once.
-  const firmLetters = (text) => [...fold(text).replace(/[اويءه ]/g, '').replace(/(.)\1/g, '$1')];
+  const firmLetters = (text) => [
+    ...fold(text)
+      .replace(/[اويءه ]/g, '')
+      .replace(/(.)\1/g, '$1'),
+  ];
   const faulty = facts.flatMap(([, , , , , [surah, ayah, before, shown, after]], index) => {
-    const phrase = [before, shown, after].filter(Boolean).join(' ').replace(/[\u08f0-\u08f2\u06df]/g, (mark) => standIns[mark]);
+    const phrase = [before, shown, after]
+      .filter(Boolean)
+      .join(' ')
+      .replace(/[\u08f0-\u08f2\u06df]/g, (mark) => standIns[mark]);
     const { arabic, root } = words[index];
     const holds = (text) => new RegExp(firmLetters(text).join('.*')).test(fold(shown));
-    const isSound = CHAPTERS[surah - 1].verses[ayah - 1].text.includes(phrase) && (holds(arabic) || (root && holds(root)));
+    const isSound =
+      CHAPTERS[surah - 1].verses[ayah - 1].text.includes(phrase) && (holds(arabic) || (root && holds(root)));
     return isSound ? [] : `${arabic}: ${shown}`;
   });
   expect(faulty).toEqual([]);
 });
 
 test('the build writes the same bytes each time, and the manifest vouches for 30 complete files', () => {
-  for (const [path, text] of generate('data')) expect([path, readFileSync(`src/data/${path}`, 'utf8') === text]).toEqual([path, true]);
+  for (const [path, text] of generate('data'))
+    expect([path, readFileSync(`src/data/${path}`, 'utf8') === text]).toEqual([path, true]);
   expect(manifest.map(({ language }) => language)).toEqual(LANGUAGES.map(({ code }) => code));
   expect(manifest).toHaveLength(30);
   for (const { file, count, bytes, sha256 } of manifest) {
     const content = readFileSync(`src/data/${file}`);
-    expect([file, count, bytes, sha256]).toEqual([file, words.length, content.length, createHash('sha256').update(content).digest('hex')]);
+    expect([file, count, bytes, sha256]).toEqual([
+      file,
+      words.length,
+      content.length,
+      createHash('sha256').update(content).digest('hex'),
+    ]);
     expect(Object.keys(JSON.parse(content)[0])).toEqual(['id', 'arabic', 'root', 'frequencyRank', 'meaning']);
   }
 });

@@ -27,16 +27,28 @@ function inherited(element, name) {
 test('direction and font follow the language at once, in screens, the tab bar and dialogs', async () => {
   await launchPhone({ lang: 'en' });
   await press('tab-profile');
-  for (const [lang, direction, family] of [['ur', 'rtl', 'NaskhBold'], ['dv', 'rtl', 'ThaanaBold'], ['de', 'ltr', undefined]]) {
+  for (const [lang, direction, family] of [
+    ['ur', 'rtl', 'NaskhBold'],
+    ['dv', 'rtl', 'ThaanaBold'],
+    ['de', 'ltr', undefined],
+  ]) {
     await act(() => changeProfile({ lang }));
     const name = await within(await find('language')).findByText(languageOf(lang).name);
-    expect([inherited(name, 'direction'), inherited(await find('tab-play'), 'direction')]).toEqual([direction, direction]);
-    expect(StyleSheet.flatten(name.props.style)).toMatchObject({ writingDirection: direction, textAlign: 'left' });
+    expect([inherited(name, 'direction'), inherited(await find('tab-play'), 'direction')]).toEqual([
+      direction,
+      direction,
+    ]);
+    expect(StyleSheet.flatten(name.props.style)).toMatchObject({
+      writingDirection: direction,
+      textAlign: 'left',
+    });
     expect(inherited(name, 'fontFamily') ?? undefined).toBe(family);
     const chevron = screen.UNSAFE_getByProps({ points: true }).findByType(View);
     expect(chevron.props.style?.transform).toEqual(direction === 'rtl' ? [{ scaleX: -1 }] : undefined);
   }
-  expect(jest.mocked(loadAsync).mock.calls.flatMap(([fonts]) => Object.keys(fonts))).toEqual(expect.arrayContaining(['Quran', 'NaskhBold', 'ThaanaBold']));
+  expect(jest.mocked(loadAsync).mock.calls.flatMap(([fonts]) => Object.keys(fonts))).toEqual(
+    expect.arrayContaining(['Quran', 'NaskhBold', 'ThaanaBold']),
+  );
 
   await act(() => changeProfile({ lang: 'ur' }));
   await press('reset');
@@ -54,6 +66,18 @@ test('the phone’s language stands first, and a first launch forgets a token th
   expect(keychain.size).toBe(0);
 });
 
+test('class names become the theme’s colours and the area’s accent, and change at once', async () => {
+  await launchPhone({ themeId: 1, mode: 'light' });
+  expect(await find('learn')).toHaveStyle({ backgroundColor: '#1D4FC4', borderRadius: 16, minHeight: 48, flexDirection: 'row' });
+  await act(() => changeProfile({ themeId: 3, mode: 'dark' }));
+  expect(await find('surah-1')).toHaveStyle({ backgroundColor: '#142A21' });
+  expect(await find('due-status')).toHaveStyle({ color: '#9FBDAB', fontSize: 14 });
+  await press('tab-suggestions');
+  expect(await find('send')).toHaveStyle({ backgroundColor: '#D7A1D2' });
+  await press('word');
+  expect(await find('search')).toHaveStyle({ color: '#E0EFE5' });
+});
+
 test('the token goes to the keychain and nowhere else', async () => {
   await device.accountSlot.write('token learner@example.com');
   expect(keychain.get('account')).toBe('token learner@example.com');
@@ -63,7 +87,13 @@ test('the token goes to the keychain and nowhere else', async () => {
 test('Arabic plurals are right without the engine’s Intl.PluralRules', async () => {
   await loadMessages(languageOf('ar'));
   const { t, number } = wordingIn(languageOf('ar'));
-  for (const [count, form] of [[1, 'one'], [2, 'two'], [7, 'few'], [23, 'many'], [100, 'other']]) {
+  for (const [count, form] of [
+    [1, 'one'],
+    [2, 'two'],
+    [7, 'few'],
+    [23, 'many'],
+    [100, 'other'],
+  ]) {
     expect(t('play.words', { count })).toBe(arabic.play[`words_${form}`].replace('{{count}}', number(count)));
   }
 });
@@ -77,7 +107,10 @@ test('a screen keeps clear of the notch, the home bar and the keyboard', async (
       </Screen>
     </SafeAreaInsetsContext>,
   );
-  expect([inherited(page.getByTestId('content'), 'paddingTop'), inherited(page.getByTestId('footer'), 'paddingBottom')]).toEqual([59, 34]);
+  expect([
+    inherited(page.getByTestId('content'), 'paddingTop'),
+    inherited(page.getByTestId('footer'), 'paddingBottom'),
+  ]).toEqual([59, 34]);
   expect(page.UNSAFE_getByType(KeyboardAvoidingView).props.behavior).toBe('padding');
 });
 

@@ -22,8 +22,13 @@ test('a new learner picks German, takes a whole quiz, and its results are in SQL
   expect(await screen.findByTestId('celebration', { includeHiddenElements: true })).toBeTruthy();
   expect(screen.getAllByTestId('cross')).toHaveLength(3);
 
-  expect(sql.rows('SELECT id, state, total, correct FROM sessions')).toEqual([{ id: expect.stringMatching(UUID), state: 'finished', total: 10, correct: 7 }]);
-  expect(sql.rows('SELECT box, count(*) AS cards FROM cards GROUP BY box')).toEqual([{ box: 0, cards: 3 }, { box: 1, cards: 7 }]);
+  expect(sql.rows('SELECT id, state, total, correct FROM sessions')).toEqual([
+    { id: expect.stringMatching(UUID), state: 'finished', total: 10, correct: 7 },
+  ]);
+  expect(sql.rows('SELECT box, count(*) AS cards FROM cards GROUP BY box')).toEqual([
+    { box: 0, cards: 3 },
+    { box: 1, cards: 7 },
+  ]);
   expect(sql.rows('SELECT count(DISTINCT id) AS ids FROM answers')).toEqual([{ ids: 10 }]);
 
   await press('back-to-play');
@@ -37,11 +42,19 @@ test('the system’s Back asks before quitting, and quitting leads to Play', asy
   await press('learn');
   await pickOption(true);
   // As on Android, the newest listener is asked first, until one takes the press.
-  await act(async () => listen.mock.calls.map(([, listener]) => listener).reverse().some((listener) => listener()));
+  await act(async () =>
+    listen.mock.calls
+      .map(([, listener]) => listener)
+      .reverse()
+      .some((listener) => listener()),
+  );
   expect(await screen.findByText('Quit this quiz?')).toBeTruthy();
   await press('confirm');
   await find('learn');
-  expect(sql.rows('SELECT state, total FROM sessions ORDER BY number').at(-1)).toEqual({ state: 'abandoned', total: 1 });
+  expect(sql.rows('SELECT state, total FROM sessions ORDER BY number').at(-1)).toEqual({
+    state: 'abandoned',
+    total: 1,
+  });
 });
 
 test('a screen reader hears the word as Arabic and the verdict once, and is moved to the next word', async () => {
@@ -52,6 +65,8 @@ test('a screen reader hears the word as Arabic and the verdict once, and is move
   const { word } = await pickOption(false);
   const focus = jest.spyOn(AccessibilityInfo, 'sendAccessibilityEvent').mockClear();
   await pressNext();
-  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([[`Wrong. The right answer is: ${word.meaning}`]]);
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+    [`Wrong. The right answer is: ${word.meaning}`],
+  ]);
   expect(focus.mock.calls.map(([, event]) => event)).toEqual(['focus']);
 });

@@ -5,8 +5,13 @@ import { startStandIn } from '../support/standIn';
 
 /** Two instances start on PostgreSQL at once, and calls go to each in turn. */
 async function startOnPostgres() {
-  const instances = await Promise.all([1, 2].map(() => spawnServer({ DATABASE_URL: process.env.TEST_DATABASE_URL })));
-  return { urls: instances.map(({ url }) => url), stop: () => Promise.all(instances.map(({ stop }) => stop())) };
+  const instances = await Promise.all(
+    [1, 2].map(() => spawnServer({ DATABASE_URL: process.env.TEST_DATABASE_URL })),
+  );
+  return {
+    urls: instances.map(({ url }) => url),
+    stop: () => Promise.all(instances.map(({ stop }) => stop())),
+  };
 }
 
 const BACKENDS = [
@@ -23,8 +28,10 @@ describe.each(BACKENDS)('on %s', (_name, start) => {
   });
   afterAll(() => backend.stop());
 
-  const signIn = (email, password = PASSWORD) => twin.call('POST', '/auth/signin', { body: { email, password } });
-  const signUp = (email, password = PASSWORD) => api.call('POST', '/auth/signup', { body: { email, password } });
+  const signIn = (email, password = PASSWORD) =>
+    twin.call('POST', '/auth/signin', { body: { email, password } });
+  const signUp = (email, password = PASSWORD) =>
+    api.call('POST', '/auth/signup', { body: { email, password } });
   const refusal = (status, code) => ({ status, body: { code, message: expect.any(String) } });
 
   test('it is healthy, and an unknown route is a 404', async () => {
@@ -34,8 +41,13 @@ describe.each(BACKENDS)('on %s', (_name, start) => {
 
   test('an address works in any case and with spaces, and a password from any keyboard', async () => {
     const email = `${randomUUID()}@Example.com`;
-    expect(await signUp(email, 'mot de passé'.normalize('NFC'))).toMatchObject({ status: 201, body: { token: expect.any(String) } });
-    expect(await signIn(` \u200f${email.toUpperCase()}\n`, 'mot de passé'.normalize('NFD'))).toMatchObject({ status: 200 });
+    expect(await signUp(email, 'mot de passé'.normalize('NFC'))).toMatchObject({
+      status: 201,
+      body: { token: expect.any(String) },
+    });
+    expect(await signIn(` \u200f${email.toUpperCase()}\n`, 'mot de passé'.normalize('NFD'))).toMatchObject({
+      status: 200,
+    });
     expect(await signUp(email.toLowerCase())).toMatchObject(refusal(409, 'email_taken'));
   });
 
@@ -73,7 +85,10 @@ describe.each(BACKENDS)('on %s', (_name, start) => {
     await api.put(owner.token, backupRecord('mine'));
     expect(await api.get(other.token)).toMatchObject({ status: 404 });
     await api.put(other.token, backupRecord('theirs', { ownerUid: owner.email }));
-    await api.call('DELETE', '/account', { token: other.token, body: { password: PASSWORD, email: owner.email } });
+    await api.call('DELETE', '/account', {
+      token: other.token,
+      body: { password: PASSWORD, email: owner.email },
+    });
     for (const token of [undefined, 'made-up']) {
       expect(await api.get(token)).toMatchObject({ status: 401 });
       expect(await api.put(token, backupRecord('nobody’s'))).toMatchObject({ status: 401 });
@@ -84,22 +99,29 @@ describe.each(BACKENDS)('on %s', (_name, start) => {
   test('the cap is 5,000,000 UTF-8 bytes of payload', async () => {
     const { token } = await api.signUp();
     expect(await api.put(token, backupRecord('"'.repeat(5_000_000)))).toMatchObject({ status: 204 });
-    expect(await api.put(token, backupRecord(`${'ب'.repeat(2_500_000)}a`))).toMatchObject(refusal(413, 'too_large'));
+    expect(await api.put(token, backupRecord(`${'ب'.repeat(2_500_000)}a`))).toMatchObject(
+      refusal(413, 'too_large'),
+    );
     expect((await api.get(token)).body.payload.length).toBe(5_000_000);
   });
 
   test('deleting an account takes its password, and removes its tokens and backup', async () => {
     const { email, token } = await api.signUp();
     await api.put(token, backupRecord());
-    expect(await api.call('DELETE', '/account', { token, body: { password: 'wrong' } })).toMatchObject(refusal(403, 'wrong_password'));
-    expect(await api.call('DELETE', '/account', { token, body: { password: PASSWORD } })).toMatchObject({ status: 204 });
+    expect(await api.call('DELETE', '/account', { token, body: { password: 'wrong' } })).toMatchObject(
+      refusal(403, 'wrong_password'),
+    );
+    expect(await api.call('DELETE', '/account', { token, body: { password: PASSWORD } })).toMatchObject({
+      status: 204,
+    });
     expect([(await twin.get(token)).status, (await signIn(email)).status]).toEqual([401, 401]);
     expect(await api.get((await signUp(email)).body.token)).toMatchObject({ status: 404 });
   });
 
   test('a suggestion needs no token, and a repeat is accepted', async () => {
     const body = suggestion({ wordId: null });
-    for (const each of [api, twin]) expect(await each.call('POST', '/suggestions', { body })).toMatchObject({ status: 204 });
+    for (const each of [api, twin])
+      expect(await each.call('POST', '/suggestions', { body })).toMatchObject({ status: 204 });
   });
 
   test.each([
@@ -113,6 +135,9 @@ describe.each(BACKENDS)('on %s', (_name, start) => {
     ['/auth/signup', { email: 'a@example.com', password: 'short' }, 'password'],
     ['/auth/signin', [], 'JSON object'],
   ])('a malformed request to %s is refused with its cause (case %#)', async (path, body, cause) => {
-    expect(await api.call('POST', path, { body })).toMatchObject({ status: 400, body: { code: 'invalid_request', message: expect.stringContaining(cause) } });
+    expect(await api.call('POST', path, { body })).toMatchObject({
+      status: 400,
+      body: { code: 'invalid_request', message: expect.stringContaining(cause) },
+    });
   });
 });

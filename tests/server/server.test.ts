@@ -16,7 +16,8 @@ async function start(settings = {}) {
 
 const stored = (sql) => openSqlite(join(folder, 'server.db')).rows(sql);
 const from = (address) => ({ 'x-forwarded-for': address });
-const signIn = async (email, password, headers?) => (await api.call('POST', '/auth/signin', { body: { email, password }, headers })).status;
+const signIn = async (email, password, headers?) =>
+  (await api.call('POST', '/auth/signin', { body: { email, password }, headers })).status;
 const suggest = (headers?) => api.call('POST', '/suggestions', { body: suggestion(), headers });
 
 beforeEach(() => (folder = scratchFolder()));
@@ -39,33 +40,56 @@ test('a suggestion is stored once, with nothing about its sender, and nothing is
   const body = suggestion();
   const { token } = await api.signUp();
   for (const _ of range(2)) await api.call('POST', '/suggestions', { body: { ...body, owner: 'me' }, token });
-  expect(stored('SELECT * FROM suggestions')).toEqual([{ id: body.id, type: body.type, word_id: 102, text: body.text, lang: 'en', created_at: body.createdAt }]);
+  expect(stored('SELECT * FROM suggestions')).toEqual([
+    { id: body.id, type: body.type, word_id: 102, text: body.text, lang: 'en', created_at: body.createdAt },
+  ]);
   expect(server.output().trim().split('\n')).toHaveLength(1);
 });
 
 test('the export opens in a spreadsheet with its Arabic intact and runs no formula', async () => {
   await start();
-  const texts = ['=HYPERLINK("x", "click")', '+1 for this idea', '-2 is the count', '@everyone hello', 'رَحْمَةٌ, "mercy";=1+1\nnew line'];
+  const texts = [
+    '=HYPERLINK("x", "click")',
+    '+1 for this idea',
+    '-2 is the count',
+    '@everyone hello',
+    'رَحْمَةٌ, "mercy";=1+1\nnew line',
+  ];
   for (const [index, text] of texts.entries()) {
-    await api.call('POST', '/suggestions', { body: suggestion({ text, createdAt: `2027-03-0${index + 1}T09:00:00Z` }) });
+    await api.call('POST', '/suggestions', {
+      body: suggestion({ text, createdAt: `2027-03-0${index + 1}T09:00:00Z` }),
+    });
   }
-  const csv = execFileSync(process.execPath, ['dist/server.js', 'export-suggestions'], { env: { DATA_DIR: folder } }).toString();
+  const csv = execFileSync(process.execPath, ['dist/server.js', 'export-suggestions'], {
+    env: { DATA_DIR: folder },
+  }).toString();
   expect(csv[0]).toBe('\ufeff');
-  expect(parse(csv, { bom: true, columns: true }).map(({ text }) => text)).toEqual([...texts.slice(0, 4).map((text) => `'${text}`), texts[4]]);
+  expect(parse(csv, { bom: true, columns: true }).map(({ text }) => text)).toEqual([
+    ...texts.slice(0, 4).map((text) => `'${text}`),
+    texts[4],
+  ]);
 });
 
 test('an oversized body and a wrong content type are refused with the cause', async () => {
   await start();
-  expect(await api.call('POST', '/suggestions', { body: suggestion({ text: 'a'.repeat(40_000) }) })).toMatchObject({ status: 413, body: { code: 'too_large' } });
-  expect(await api.call('POST', '/auth/signin', { body: 'a=b', headers: { 'content-type': 'text/xml' } })).toMatchObject({ status: 415, body: { code: 'invalid_request' } });
+  expect(
+    await api.call('POST', '/suggestions', { body: suggestion({ text: 'a'.repeat(40_000) }) }),
+  ).toMatchObject({ status: 413, body: { code: 'too_large' } });
+  expect(
+    await api.call('POST', '/auth/signin', { body: 'a=b', headers: { 'content-type': 'text/xml' } }),
+  ).toMatchObject({ status: 415, body: { code: 'invalid_request' } });
 });
 
 test('a classroom on one address signs up, mistypes and signs in, while one guesser there is stopped', async () => {
   await start();
   const [victim, ...pupils] = await Promise.all(range(41).map(() => api.signUp()));
-  const guesses = await Promise.all(range(15).map((n) => signIn(victim.email, `guess ${n}`, from(`192.0.2.${n}`))));
+  const guesses = await Promise.all(
+    range(15).map((n) => signIn(victim.email, `guess ${n}`, from(`192.0.2.${n}`))),
+  );
   expect(guesses.sort()).toEqual([...Array(10).fill(401), ...Array(5).fill(429)]);
-  const outcomes = await Promise.all(pupils.map(async ({ email }) => [await signIn(email, 'typo'), await signIn(email, PASSWORD)]));
+  const outcomes = await Promise.all(
+    pupils.map(async ({ email }) => [await signIn(email, 'typo'), await signIn(email, PASSWORD)]),
+  );
   expect(outcomes).toEqual(Array(40).fill([401, 200]));
 });
 
@@ -73,7 +97,10 @@ test('behind a trusted proxy each client has its own limits, whatever it puts in
   await start({ TRUST_PROXY: 'loopback' });
   const { email } = await api.signUp();
   for (const n of range(10)) await signIn(email, 'guess', from(`198.51.100.${n}, 192.0.2.1`));
-  expect([await signIn(email, PASSWORD, from('192.0.2.1')), await signIn(email, PASSWORD, from('192.0.2.2'))]).toEqual([429, 200]);
+  expect([
+    await signIn(email, PASSWORD, from('192.0.2.1')),
+    await signIn(email, PASSWORD, from('192.0.2.2')),
+  ]).toEqual([429, 200]);
 
   for (const n of range(200)) await suggest(from(`2001:db8::${n}`));
   const refused = await suggest(from('2001:db8::ffff'));
@@ -84,12 +111,19 @@ test('behind a trusted proxy each client has its own limits, whatever it puts in
 test('sign-up is limited by address', async () => {
   await start();
   for (const _ of range(200)) await api.call('POST', '/auth/signup', { body: {} });
-  expect(await api.call('POST', '/auth/signup', { body: {} })).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
+  expect(await api.call('POST', '/auth/signup', { body: {} })).toMatchObject({
+    status: 429,
+    body: { code: 'rate_limited' },
+  });
 });
 
 test('killed 20 times in the middle of uploads, it loses no acknowledged backup', async () => {
   await start();
-  const clients = (await Promise.all(range(3).map(() => api.signUp()))).map(({ token }) => ({ token, sent: 0, acknowledged: 0 }));
+  const clients = (await Promise.all(range(3).map(() => api.signUp()))).map(({ token }) => ({
+    token,
+    sent: 0,
+    acknowledged: 0,
+  }));
   const payloadOf = (number) => `${number} `.repeat(100_000);
   async function upload(client) {
     const number = ++client.sent;

@@ -10,10 +10,14 @@ const uuid = fc.uuid({ version: 4 });
 
 /** The cards that some run of answers leaves behind. */
 export const anyCards = fc
-  .array(fc.tuple(wordId, fc.nat(9), fc.integer({ min: NOW - 50 * DAY, max: NOW })), { maxLength: 250, size: 'max' })
+  .array(fc.tuple(wordId, fc.nat(9), fc.integer({ min: NOW - 50 * DAY, max: NOW })), {
+    maxLength: 250,
+    size: 'max',
+  })
   .map((answers) => {
     const cards = new Map();
-    for (const [id, luck, at] of answers.sort((a, b) => a[2] - b[2])) cards.set(id, afterAnswer(cards.get(id), id, luck > 1, at));
+    for (const [id, luck, at] of answers.sort((a, b) => a[2] - b[2]))
+      cards.set(id, afterAnswer(cards.get(id), id, luck > 1, at));
     return new Map([...cards].sort((a, b) => a[0] - b[0]));
   });
 
@@ -25,7 +29,10 @@ const anySession = fc.record(
     startedAt: time,
     endedAt: fc.option(time),
     state: fc.constantFrom('finished', 'abandoned'),
-    answers: fc.array(fc.record({ id: uuid, wordId, chosenWordId: wordId, answeredAt: time, day: fc.nat(30_000) }), { minLength: 1 }),
+    answers: fc.array(
+      fc.record({ id: uuid, wordId, chosenWordId: wordId, answeredAt: time, day: fc.nat(30_000) }),
+      { minLength: 1 },
+    ),
   },
   { noNullPrototype: true },
 );

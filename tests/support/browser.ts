@@ -24,7 +24,10 @@ export const test = base.extend({
 });
 
 /** Resolves once the service worker holds the whole app and serves this page. */
-export const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', null, { timeout: 60_000 });
+export const installed = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', null, {
+    timeout: 60_000,
+  });
 
 /** Starts the page's clock at a moment. It runs on from there. */
 export const startClock = (page, time) => page.clock.install({ time });

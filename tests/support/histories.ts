@@ -56,4 +56,6 @@ export function recordOf({ cards = [], sessions = [] }, profile = {}) {
 }
 
 /** A history in which exactly these words are due, in this order. */
-export const dueWords = (wordIds, now = Date.now()) => ({ cards: wordIds.map((id, index) => cardIn(1, id, now - 2 * DAY + index)) });
+export const dueWords = (wordIds, now = Date.now()) => ({
+  cards: wordIds.map((id, index) => cardIn(1, id, now - 2 * DAY + index)),
+});

@@ -27,12 +27,14 @@ export const inkOf = (locator) =>
     let shapes = 0;
     for (const first of inked) {
       shapes++;
-      for (const stack = [first]; stack.length > 0; ) {
+      for (const stack = [first]; stack.length > 0;) {
         const pixel = stack.pop();
         if (inked.delete(pixel)) stack.push(pixel - 1, pixel + 1, pixel - width, pixel + width);
       }
     }
-    const isLoaded = [...document.fonts].some((face) => face.family.includes(fontFamily) && face.status === 'loaded');
+    const isLoaded = [...document.fonts].some(
+      (face) => face.family.includes(fontFamily) && face.status === 'loaded',
+    );
     return { margin: Math.min(...margins), shapes, font: isLoaded ? fontFamily : 'missing' };
   });
 
@@ -42,6 +44,14 @@ export const isWhole = (locator) =>
     const range = document.createRange();
     range.selectNodeContents(element);
     const [box, text] = [element.getBoundingClientRect(), range.getBoundingClientRect()];
-    const isCut = [element, ...element.querySelectorAll('div')].some((part) => part.scrollWidth > part.clientWidth + 1);
-    return !isCut && text.top >= box.top - 1 && text.bottom <= box.bottom + 1 && box.left >= -1 && box.right <= innerWidth + 1;
+    const isCut = [element, ...element.querySelectorAll('div')].some(
+      (part) => part.scrollWidth > part.clientWidth + 1,
+    );
+    return (
+      !isCut &&
+      text.top >= box.top - 1 &&
+      text.bottom <= box.bottom + 1 &&
+      box.left >= -1 &&
+      box.right <= innerWidth + 1
+    );
   });

@@ -17,7 +17,8 @@ export async function press(target) {
 /** Launches the real routes, as a first launch unless a profile is given. */
 export async function launchPhone(profile?) {
   await AsyncStorage.clear();
-  if (profile) await AsyncStorage.setItem('profile', JSON.stringify({ ...defaultProfile('en', 0), ...profile }));
+  if (profile)
+    await AsyncStorage.setItem('profile', JSON.stringify({ ...defaultProfile('en', 0), ...profile }));
   useStartupStore.setState({ phase: 'loading' });
   useQuizStore.setState({ quiz: null, outcome: null });
   await startApp();

@@ -18,13 +18,21 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { scheme: 'test', hostUri: 'laptop.local:8081' } } };
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig: { scheme: 'test', hostUri: 'laptop.local:8081' } },
+  };
 });
 
 jest.mock('expo-font', () => ({ loadAsync: jest.fn(async () => {}), isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
-jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'));
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 
 // There is no layout under Jest, so FlashList is told the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -35,6 +43,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // Hermes has none of these, and Node would hide that.
-for (const name of ['PluralRules', 'DisplayNames', 'Segmenter', 'RelativeTimeFormat', 'ListFormat', 'Locale']) delete Intl[name];
+for (const name of ['PluralRules', 'DisplayNames', 'Segmenter', 'RelativeTimeFormat', 'ListFormat', 'Locale'])
+  delete Intl[name];
 
 configure({ asyncUtilTimeout: 20_000 });

@@ -5,7 +5,11 @@ export function openSqlite(file = ':memory:') {
   const db = new Sqlite(file);
   const connection = {
     before: async (_sql) => {},
-    rows: (sql, params = []) => db.prepare(sql).all([...params]).map((row) => ({ ...row })),
+    rows: (sql, params = []) =>
+      db
+        .prepare(sql)
+        .all([...params])
+        .map((row) => ({ ...row })),
     async execAsync(sql) {
       await connection.before(sql);
       db.exec(sql);

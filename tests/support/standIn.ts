@@ -23,19 +23,31 @@ export async function startStandIn() {
     'GET /health': { run: () => [200, { status: 'ok' }] },
     'POST /auth/signup': {
       schema: schemas.signUpSchema,
-      run: (body) => (accounts.has(body.email) ? refuse(409, 'email_taken') : tokenFor(accounts.set(body.email, body).get(body.email), 201)),
+      run: (body) =>
+        accounts.has(body.email)
+          ? refuse(409, 'email_taken')
+          : tokenFor(accounts.set(body.email, body).get(body.email), 201),
     },
     'POST /auth/signin': {
       schema: schemas.signInSchema,
-      run: ({ email, password }) => (accounts.get(email)?.password === password ? tokenFor(accounts.get(email), 200) : refuse(401, 'wrong_credentials')),
+      run: ({ email, password }) =>
+        accounts.get(email)?.password === password
+          ? tokenFor(accounts.get(email), 200)
+          : refuse(401, 'wrong_credentials'),
     },
     'POST /auth/signout': { isPrivate: true, run: (_body, _account, token) => tokens.delete(token) && [204] },
     'DELETE /account': {
       isPrivate: true,
       schema: schemas.deleteAccountSchema,
-      run: ({ password }, account) => (password === account.password ? accounts.delete(account.email) && [204] : refuse(403, 'wrong_password')),
+      run: ({ password }, account) =>
+        password === account.password
+          ? accounts.delete(account.email) && [204]
+          : refuse(403, 'wrong_password'),
     },
-    'GET /backup': { isPrivate: true, run: (_body, { backup }) => (backup ? [200, backup] : refuse(404, 'no_backup')) },
+    'GET /backup': {
+      isPrivate: true,
+      run: (_body, { backup }) => (backup ? [200, backup] : refuse(404, 'no_backup')),
+    },
     'PUT /backup': {
       isPrivate: true,
       schema: schemas.backupSchema,
@@ -55,7 +67,8 @@ export async function startStandIn() {
     if (!route) return refuse(404, 'not_found');
     const token = headers.authorization?.replace('Bearer ', '');
     const account = tokens.get(token);
-    if (route.isPrivate && (!account || accounts.get(account.email) !== account)) return refuse(401, 'unauthorized');
+    if (route.isPrivate && (!account || accounts.get(account.email) !== account))
+      return refuse(401, 'unauthorized');
     try {
       return route.run(route.schema?.parse(JSON.parse(raw)), account, token);
     } catch (error) {

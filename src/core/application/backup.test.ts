@@ -32,7 +32,10 @@ async function deviceWith(history, profile = PROFILE) {
 }
 
 /** What the next launch would find. */
-const stateOf = async (device) => ({ ...(await device.progress.readHistory()), profile: await loadProfile(device) });
+const stateOf = async (device) => ({
+  ...(await device.progress.readHistory()),
+  profile: await loadProfile(device),
+});
 
 test('backup then restore gives back any history exactly', () =>
   fc.assert(
@@ -59,9 +62,16 @@ test('a failure at any step of a restore leaves the old state whole, or the new 
         };
         device.sql.before = trip;
         device.profileSlot.write = (value) => trip().then(() => write(value));
-        const succeeded = await restore(device, token).then(() => true, () => false);
+        const succeeded = await restore(device, token).then(
+          () => true,
+          () => false,
+        );
         step = Infinity;
-        expect(await stateOf(device)).toEqual(succeeded ? { ...history, profile: { ...profile, lastBackupAt: NOW } } : { ...old, profile: PROFILE });
+        expect(await stateOf(device)).toEqual(
+          succeeded
+            ? { ...history, profile: { ...profile, lastBackupAt: NOW } }
+            : { ...old, profile: PROFILE },
+        );
         outcomes.push(succeeded);
       }
       expect([outcomes[0], outcomes.at(-1)]).toEqual([false, true]);
@@ -153,11 +163,19 @@ test('a failed reset erases nothing', async () => {
 describe('the sign-in token', () => {
   test('is not stored after a refusal, whose message is the server’s own when its code is unknown', async () => {
     const device = testDevice(backend);
-    await expect(enter(device, 'signIn', { ...CREDENTIALS, password: 'wrong' })).rejects.toThrow('wrong_credentials');
-    await expect(enter(device, 'signUp', { ...CREDENTIALS, email: 'learner' })).rejects.toThrow('invalid_email');
-    await expect(enter(device, 'signUp', { ...CREDENTIALS, password: 'short' })).rejects.toThrow('invalid_password');
+    await expect(enter(device, 'signIn', { ...CREDENTIALS, password: 'wrong' })).rejects.toThrow(
+      'wrong_credentials',
+    );
+    await expect(enter(device, 'signUp', { ...CREDENTIALS, email: 'learner' })).rejects.toThrow(
+      'invalid_email',
+    );
+    await expect(enter(device, 'signUp', { ...CREDENTIALS, password: 'short' })).rejects.toThrow(
+      'invalid_password',
+    );
     standIn.answers = 403;
-    await expect(enter(device, 'signIn', CREDENTIALS)).rejects.toMatchObject({ refusal: 'A staged refusal.' });
+    await expect(enter(device, 'signIn', CREDENTIALS)).rejects.toMatchObject({
+      refusal: 'A staged refusal.',
+    });
     expect(await loadAccount(device)).toBeNull();
   });
 

@@ -22,18 +22,26 @@ test('a launch abandons a session that was cut short, deletes one without answer
   await takeQuiz(device, NEW, () => undefined);
   const cards = await loadProgress(device);
   expect(sessionsOf(device)).toEqual([{ state: 'abandoned', total: 4, correct: 4, ended_at: device.time }]);
-  expect([...cards.values()].map(({ wordId, box }) => [wordId, box])).toEqual([[1, 1], [2, 1], [3, 1], [4, 1]]);
+  expect([...cards.values()].map(({ wordId, box }) => [wordId, box])).toEqual([
+    [1, 1],
+    [2, 1],
+    [3, 1],
+    [4, 1],
+  ]);
 });
 
-test.each([/INTO answers/, /INTO cards/, /SET total/])('when %s fails, nothing of the answer is written', async (statement) => {
-  const device = testDevice();
-  await loadProgress(device);
-  device.sql.before = failOn(statement);
-  await expect(takeQuiz(device, NEW, () => false)).rejects.toThrow('disk is full');
-  expect(await device.progress.readHistory()).toMatchObject({ cards: [], sessions: [{ answers: [] }] });
-  expect(sessionsOf(device)).toMatchObject([{ total: 0 }]);
-  expect(device.sql.rows('SELECT * FROM mix_ups')).toEqual([]);
-});
+test.each([/INTO answers/, /INTO cards/, /SET total/])(
+  'when %s fails, nothing of the answer is written',
+  async (statement) => {
+    const device = testDevice();
+    await loadProgress(device);
+    device.sql.before = failOn(statement);
+    await expect(takeQuiz(device, NEW, () => false)).rejects.toThrow('disk is full');
+    expect(await device.progress.readHistory()).toMatchObject({ cards: [], sessions: [{ answers: [] }] });
+    expect(sessionsOf(device)).toMatchObject([{ total: 0 }]);
+    expect(device.sql.rows('SELECT * FROM mix_ups')).toEqual([]);
+  },
+);
 
 test('a wrong pick is remembered both ways round', async () => {
   const device = testDevice();
@@ -66,7 +74,9 @@ test('a year of daily study masters words, brings them back after 35 days and st
 
   const streaks = new Map();
   const restsWhenMastered = [];
-  for (const { wordId, chosenWordId, answeredAt } of (await device.progress.readHistory()).sessions.flatMap(({ answers }) => answers)) {
+  for (const { wordId, chosenWordId, answeredAt } of (await device.progress.readHistory()).sessions.flatMap(
+    ({ answers }) => answers,
+  )) {
     const { run = 0, at } = streaks.get(wordId) ?? {};
     if (run >= 5) restsWhenMastered.push((answeredAt - at) / DAY);
     streaks.set(wordId, { run: wordId === chosenWordId ? run + 1 : 0, at: answeredAt });

@@ -4,7 +4,8 @@ import { openSuggestionQueue } from './suggestionQueue';
 const DRAFT = { type: 'idea', wordId: null, text: 'Please add audio.', lang: 'en' };
 let device, send, items;
 
-const open = () => openSuggestionQueue(device, { onChange: (changed) => (items = changed), onError: jest.fn() });
+const open = () =>
+  openSuggestionQueue(device, { onChange: (changed) => (items = changed), onError: jest.fn() });
 const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
 beforeEach(() => {

@@ -11,7 +11,9 @@ const { payload } = encodePayload(snapshot, Infinity, NOW);
 test('a payload that fits exactly is whole, and one byte less drops all that is older than a year', () => {
   expect(encodePayload(snapshot, payload.length, NOW)).toEqual({ payload, answersLeftOut: 0 });
   const cut = encodePayload(snapshot, payload.length - 1, NOW);
-  expect(decodePayload(1, cut.payload).sessions).toEqual(snapshot.sessions.filter(({ startedAt }) => startedAt >= NOW - 365 * DAY));
+  expect(decodePayload(1, cut.payload).sessions).toEqual(
+    snapshot.sessions.filter(({ startedAt }) => startedAt >= NOW - 365 * DAY),
+  );
   expect(cut.answersLeftOut).toBe(1000);
 });
 
@@ -25,7 +27,9 @@ test('under any cap the payload fits, keeps every card, and loses only its oldes
       expect(kept.cards).toEqual(history.cards);
       expect(encoded.answersLeftOut).toBe(lost.flatMap(({ answers }) => answers).length);
       const recentLost = lost.filter(({ answers }) => answers.at(-1).answeredAt >= NOW - 365 * DAY);
-      expect(Math.max(...recentLost.map(({ startedAt }) => startedAt))).toBeLessThanOrEqual(Math.min(...kept.sessions.map(({ startedAt }) => startedAt)));
+      expect(Math.max(...recentLost.map(({ startedAt }) => startedAt))).toBeLessThanOrEqual(
+        Math.min(...kept.sessions.map(({ startedAt }) => startedAt)),
+      );
     }),
   );
 });

@@ -16,10 +16,21 @@ test('over any history, the box is the run of right answers up to 5, and all els
       const verdicts = answers.map(([isRight]) => isRight);
       const box = Math.min(5, verdicts.length - 1 - verdicts.lastIndexOf(false));
       const correctCount = verdicts.filter(Boolean).length;
-      expect(card).toEqual({ wordId: 7, box, dueAt: now + SPEC_INTERVALS[box], correctCount, wrongCount: verdicts.length - correctCount, lastSeenAt: now });
+      expect(card).toEqual({
+        wordId: 7,
+        box,
+        dueAt: now + SPEC_INTERVALS[box],
+        correctCount,
+        wrongCount: verdicts.length - correctCount,
+        lastSeenAt: now,
+      });
       expect(statusOf(card)).toBe(box === 5 ? 'mastered' : 'learning');
       expect(isLearned(card)).toBe(box >= 2);
-      expect([isDue(card, now), isDue(card, card.dueAt - 1), isDue(card, card.dueAt)]).toEqual([false, false, true]);
+      expect([isDue(card, now), isDue(card, card.dueAt - 1), isDue(card, card.dueAt)]).toEqual([
+        false,
+        false,
+        true,
+      ]);
     }),
   );
 });
@@ -28,7 +39,10 @@ test('a word that was never answered is new', () => {
   expect([statusOf(undefined), isLearned(undefined)]).toEqual(['new', false]);
 });
 
-test.each([0, 1, 2, 3, 4, 5])('in box %i, a card set under a clock that ran ahead is due, but a small correction changes nothing', (box) => {
-  expect(isDue(cardIn(box, 1), NOW - 24 * HOURS)).toBe(true);
-  expect(isDue(cardIn(box, 1), NOW - 5 * MINUTES)).toBe(false);
-});
+test.each([0, 1, 2, 3, 4, 5])(
+  'in box %i, a card set under a clock that ran ahead is due, but a small correction changes nothing',
+  (box) => {
+    expect(isDue(cardIn(box, 1), NOW - 24 * HOURS)).toBe(true);
+    expect(isDue(cardIn(box, 1), NOW - 5 * MINUTES)).toBe(false);
+  },
+);

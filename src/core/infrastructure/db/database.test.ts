@@ -2,7 +2,8 @@ import { openSqlite } from '../../../../tests/support/sqlite';
 import { createDatabase } from './database';
 
 const FIRST = 'CREATE TABLE a (x); INSERT INTO a VALUES (1);';
-const openWith = (sql, steps) => createDatabase(async () => sql, steps).run(async () => sql.rows('SELECT x FROM a'));
+const openWith = (sql, steps) =>
+  createDatabase(async () => sql, steps).run(async () => sql.rows('SELECT x FROM a'));
 
 test('only the steps that are missing run', async () => {
   const sql = openSqlite();
@@ -25,7 +26,10 @@ test('a database from a newer release is refused and left alone', async () => {
 });
 
 test('a failed open can be tried again', async () => {
-  const { run } = createDatabase(jest.fn().mockRejectedValueOnce(new Error('busy')).mockResolvedValue(openSqlite()), [FIRST]);
+  const { run } = createDatabase(
+    jest.fn().mockRejectedValueOnce(new Error('busy')).mockResolvedValue(openSqlite()),
+    [FIRST],
+  );
   await expect(run(async () => 'opened')).rejects.toThrow('busy');
   expect(await run(async () => 'opened')).toBe('opened');
 });
