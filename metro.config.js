@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 // In a browser, expo-sqlite runs as WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// A module is evaluated when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = withNativeWind(config, {
   input: './global.css',
   configPath: './tailwind.config.ts',

@@ -7,7 +7,7 @@ import { launch, useStartupStore } from '@/stores/startupStore';
 import { showLanguage, useHasWording } from './useWording';
 
 export const startApp = (ignoreProfile = false): Promise<void> =>
-  launch({ deviceLang: deviceLanguage(), onLanguage: (lang) => void showLanguage(lang), ignoreProfile });
+  launch({ deviceLanguage, onLanguage: (lang) => void showLanguage(lang), ignoreProfile });
 
 /** In a browser, expo-sqlite's worker stays broken after a failed start, so the page is loaded afresh. */
 export const retryStartup = (): void => (Platform.OS === 'web' ? location.reload() : void startApp());

@@ -4,7 +4,9 @@ import english from './en/common.json';
 import { LANGUAGES } from './languages';
 
 const flatten = (tree, prefix = '') =>
-  Object.entries(tree).flatMap(([key, value]) => (typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`)));
+  Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
 const placeholdersOf = (text) => [...new Set(text.match(/{{.*?}}/g))].sort();
 const source = new Map(flatten(english));
 const sourceOf = (key) => source.get(key.replace(/_(zero|one|two|few|many)$/, '_other'));
@@ -35,11 +37,20 @@ describe.each(LANGUAGES)('$english', ({ code, script }) => {
   });
 
   test('is clean text in its own script, with no English sentence left', () => {
-    const own = new RegExp(script === 'Japanese' ? '[\\p{sc=Han}\\p{sc=Hira}\\p{sc=Kana}]' : `\\p{sc=${script}}`, 'u');
+    const own = new RegExp(
+      script === 'Japanese' ? '[\\p{sc=Han}\\p{sc=Hira}\\p{sc=Kana}]' : `\\p{sc=${script}}`,
+      'u',
+    );
     const faulty = messages.filter(([key, text]) => {
       const words = text.replace(/{{.*?}}/g, '');
       const isEnglish = code !== 'en' && text === sourceOf(key) && /\p{L}+ \p{L}+ /u.test(words);
-      return !text.trim() || text !== text.normalize('NFC') || /(?!\u200c)\p{C}/u.test(text) || isEnglish || (/\p{L}/u.test(words) && !own.test(words));
+      return (
+        !text.trim() ||
+        text !== text.normalize('NFC') ||
+        /(?!\u200c)\p{C}/u.test(text) ||
+        isEnglish ||
+        (/\p{L}/u.test(words) && !own.test(words))
+      );
     });
     expect(faulty).toEqual([]);
     expect(new Set(new Map(messages).get('date.months').split(',')).size).toBe(12);

@@ -27,10 +27,10 @@ test('double taps during a slow write make one session, one answer and one step'
 
   device.sql.before = (sql) => sleep(sql === 'COMMIT' ? 500 : 0);
   const first = optionId(0);
-  pick(first);
+  pick(0);
   expect(state().outcome).not.toBeNull();
   await sleep(40);
-  pick(optionId(1));
+  pick(1);
   const steps = Promise.all([goOn(), goOn()]);
   await sleep(40);
   expect(state().quiz.session.answers).toEqual([]);
@@ -44,7 +44,7 @@ test('double taps during a slow write make one session, one answer and one step'
 test('after a failed write the learner is told, the quiz waits, and Next saves the answer once', async () => {
   await beginQuiz({ mode: 'new' });
   device.sql.before = failOn(/INTO cards/);
-  pick(optionId(0));
+  pick(0);
   await goOn();
   expect(useNoticeStore.getState().failure.code).toBe('save_failed');
   expect([state().quiz.session.answers.length, useProgressStore.getState().cards.size]).toEqual([0, 0]);
@@ -63,7 +63,7 @@ test.each([
   await beginQuiz({ mode: 'mistakes', wordIds: [5, 6] });
   for (let count = 0; count < answered; count++) {
     await goOn();
-    pick(optionId(0));
+    pick(0);
   }
   await quitQuiz();
   expect((await sessions()).map((session) => session.state)).toEqual(states);

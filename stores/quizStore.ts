@@ -7,7 +7,7 @@ import { dismissNotice, orNotify } from './noticeStore';
 import { useProfileStore } from './profileStore';
 import { useProgressStore } from './progressStore';
 
-export type { Outcome, Quiz };
+export type { Quiz };
 
 interface QuizState {
   /** Its session holds the answers that the learner has moved on from. */
@@ -58,10 +58,11 @@ function ensureWritten(outcome: Outcome): Promise<boolean> {
 }
 
 /** Locks the question at once. Only the first pick counts. */
-export function pick(chosenWordId: number): void {
+export function pick(position: number): void {
   const { quiz, outcome: earlier } = getState();
   if (!isRunning(quiz) || earlier) return;
-  const outcome = judgeAnswer(device, quiz, chosenWordId);
+  const { options } = quiz.questions[quiz.session.answers.length];
+  const outcome = judgeAnswer(device, quiz, options[position].word.id);
   setState({ outcome });
   written = write(outcome);
 }

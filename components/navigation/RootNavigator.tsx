@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { usePalette } from '@/hooks/useTheme';
 import { keepOfflineCopy } from '@/lib/offlineCopy';
 import { useProfileStore } from '@/stores/profileStore';
 import { lexiconIn } from '@/stores/progressStore';
@@ -31,7 +30,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <Stack
-      screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: usePalette().page } }}
+      screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: 'transparent' } }}
     >
       <Stack.Protected guard={isOnboarded}>
         <Stack.Screen name="(tabs)" />

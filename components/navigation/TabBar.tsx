@@ -5,7 +5,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Cloud from 'lucide-react-native/icons/cloud';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import User from 'lucide-react-native/icons/user';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { SHADOWS, type Area } from '@/constants/palettes';
 import { useWording } from '@/hooks/useWording';
@@ -21,40 +21,52 @@ export const TABS: readonly { route: string; area: Area; icon: LucideIcon }[] = 
   { route: 'suggestions', area: 'suggestions', icon: MessageSquare },
 ];
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useWording();
-  const current = TABS.find(({ route }) => route === state.routes[state.index].name);
+interface TabProps {
+  tab: (typeof TABS)[number];
+  isCurrent: boolean;
+  navigate(route: string): void;
+}
+
+/** Tabs share the width by the length of their labels, so that a long one is not cut. */
+const Tab = memo(function Tab({ tab: { route, area, icon }, isCurrent, navigate }: TabProps): ReactElement {
+  const tone = isCurrent ? 'accent' : 'muted';
   return (
-    <ThemeScope area={current?.area} role="navigation">
-      <View
-        className="rounded-t-3xl bg-card px-1 pt-1"
-        style={{ paddingBottom: Math.max(insets.bottom, 8), boxShadow: SHADOWS.tabBar }}
+    <ThemeScope area={area} style={{ flexGrow: 1, flexShrink: 1, minWidth: 44 }}>
+      <Pressable
+        role="tab"
+        aria-selected={isCurrent}
+        testID={`tab-${area}`}
+        onPress={() => navigate(route)}
+        className="min-h-14 items-center justify-center px-0.5 active:opacity-60"
       >
-        <View role="tablist" className="w-full max-w-content flex-row self-center">
-          {TABS.map((tab) => {
-            const isCurrent = tab === current;
-            const tone = isCurrent ? 'accent' : 'muted';
-            return (
-              // Tabs share the width by the length of their labels, so that a long one is not cut.
-              <Pressable
-                key={tab.route}
-                role="tab"
-                aria-selected={isCurrent}
-                testID={`tab-${tab.area}`}
-                onPress={() => navigation.navigate(tab.route)}
-                className="min-h-14 min-w-11 shrink grow items-center justify-center px-0.5 active:opacity-60"
-              >
-                <View className={`rounded-full px-2.5 py-0.5 ${isCurrent ? 'bg-control' : ''}`}>
-                  <Icon of={tab.icon} size={24} strokeWidth={isCurrent ? 2 : 1.5} tone={tone} />
-                </View>
-                <AppText size="tab" tone={tone} center numberOfLines={1} adjustsFontSizeToFit>
-                  {t(`tabs.${tab.area}`)}
-                </AppText>
-              </Pressable>
-            );
-          })}
+        <View className={`rounded-full px-2.5 py-0.5 ${isCurrent ? 'bg-control' : ''}`}>
+          <Icon of={icon} size={24} strokeWidth={isCurrent ? 2 : 1.5} tone={tone} />
         </View>
-      </View>
+        <AppText size="tab" tone={tone} center numberOfLines={1} adjustsFontSizeToFit>
+          {useWording().t(`tabs.${area}`)}
+        </AppText>
+      </Pressable>
     </ThemeScope>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View
+      role="navigation"
+      className="rounded-t-3xl bg-card px-1 pt-1"
+      style={{ paddingBottom: Math.max(insets.bottom, 8), boxShadow: SHADOWS.tabBar }}
+    >
+      <View role="tablist" className="w-full max-w-content flex-row self-center">
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.route}
+            tab={tab}
+            isCurrent={tab.route === state.routes[state.index].name}
+            navigate={navigation.navigate}
+          />
+        ))}
+      </View>
+    </View>
   );
 }

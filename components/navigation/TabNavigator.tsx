@@ -1,12 +1,21 @@
-import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Activity, type ReactElement, type ReactNode } from 'react';
 import { Easing, Platform } from 'react-native';
 import { TIMINGS } from '@/constants/timings';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { usePalette } from '@/hooks/useTheme';
 import { TabBar, TABS } from './TabBar';
 
-const SHIFT = {
+const isWeb = Platform.OS === 'web';
+
+const STILL = {
+  headerShown: false,
+  freezeOnBlur: true,
+  sceneStyle: { backgroundColor: 'transparent' },
+  animation: 'none',
+} as const;
+const SHIFTING = {
+  ...STILL,
   animation: 'shift',
   transitionSpec: {
     animation: 'timing',
@@ -14,20 +23,23 @@ const SHIFT = {
   },
 } as const;
 
-const isWeb = Platform.OS === 'web';
+/** Does in a browser what freezeOnBlur does on a phone, and takes a covered tab out of the keyboard's reach. */
+function RestWhenCovered({ children }: { children: ReactNode }): ReactElement {
+  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+}
+
+const resting = ({ children }: { children: ReactNode }): ReactElement => (
+  <RestWhenCovered>{children}</RestWhenCovered>
+);
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function TabNavigator(): ReactElement {
   const isStill = useReducedMotion() || isWeb;
-  const backgroundColor = usePalette().page;
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={({ navigation }) => ({
-        headerShown: false,
-        // A browser would keep a covered tab within the keyboard's reach.
-        sceneStyle: { backgroundColor, display: isWeb && !navigation.isFocused() ? 'none' : 'flex' },
-        ...(isStill ? { animation: 'none' } : SHIFT),
-      })}
+      tabBar={tabBar}
+      screenOptions={isStill ? STILL : SHIFTING}
+      screenLayout={isWeb ? resting : undefined}
     >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useChosenId, useQuestion } from '@/hooks/useQuestion';
 import { languageOf } from '@/lib/languages';
-import type { Option } from '@/src/core/domain/questions';
 import { pick } from '@/stores/quizStore';
 import { AppText } from '../ui/AppText';
 import { VerdictMark } from '../ui/VerdictMark';
@@ -13,22 +13,23 @@ const LOOKS = {
   passed: { box: 'border-border bg-card', tone: 'muted' },
 } as const;
 
-export type OptionState = keyof typeof LOOKS;
-
-interface Props {
-  option: Option;
-  inEnglish: boolean;
-  state: OptionState;
+function stateOf(optionId: number, answerId: number, chosenId?: number): keyof typeof LOOKS {
+  if (chosenId === undefined) return 'open';
+  if (optionId === answerId) return 'right';
+  return optionId === chosenId ? 'wrong' : 'passed';
 }
 
-export function OptionButton({ option, inEnglish, state }: Props): ReactElement {
+export function OptionButton({ position }: { position: number }): ReactElement {
+  const { word, options, inEnglish } = useQuestion().question;
+  const option = options[position];
+  const state = stateOf(option.word.id, word.id, useChosenId());
   const { box, tone } = LOOKS[state];
   return (
     <Pressable
       role="button"
       testID="option"
       disabled={state !== 'open'}
-      onPress={() => pick(option.word.id)}
+      onPress={() => pick(position)}
       className={`min-h-[52px] flex-row items-center gap-2 rounded-2xl border px-4 py-2 active:opacity-80 ${box}`}
     >
       <AppText size="body" tone={tone} className="flex-1" language={inEnglish ? languageOf('en') : undefined}>

@@ -5,7 +5,7 @@ import { BackToPlay } from '../shared/BackToPlay';
 import { RunningQuiz } from './RunningQuiz';
 
 export function QuizScreen(): ReactElement {
-  const quiz = useQuizStore((state) => state.quiz);
-  if (!quiz) return <BackToPlay />;
-  return quiz.session.state === 'active' ? <RunningQuiz quiz={quiz} /> : <Redirect href="/results" />;
+  const state = useQuizStore(({ quiz }) => quiz?.session.state);
+  if (!state) return <BackToPlay />;
+  return state === 'active' ? <RunningQuiz /> : <Redirect href="/results" />;
 }

@@ -1,9 +1,8 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useBackGuard } from '@/hooks/useBackGuard';
 import { useQuizKeys } from '@/hooks/useQuizKeys';
-import { useSettled } from '@/hooks/useSettled';
 import { useWording } from '@/hooks/useWording';
-import { goOn, pick, quitQuiz, useQuizStore, type Quiz } from '@/stores/quizStore';
+import { goOn, pick, quitQuiz, useQuizStore } from '@/stores/quizStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -11,34 +10,35 @@ import { Screen } from '../ui/Screen';
 import { QuestionView } from './QuestionView';
 import { QuizHeader } from './QuizHeader';
 
-export function RunningQuiz({ quiz }: { quiz: Quiz }): ReactElement {
+const KEYS = { onOption: pick, onEnter: goOn };
+
+function NextButton(): ReactElement | null {
   const { t } = useWording();
-  const outcome = useQuizStore((state) => state.outcome);
+  return useQuizStore(({ outcome }) => outcome !== null) ? (
+    <Button label={t('quiz.next')} onPress={goOn} testID="next" />
+  ) : null;
+}
+
+export function RunningQuiz(): ReactElement {
+  const { t } = useWording();
   const [isQuitting, setQuitting] = useState(false);
   const askToQuit = useCallback(() => setQuitting(true), []);
   const stay = (): void => setQuitting(false);
-  const index = quiz.session.answers.length;
-  const question = quiz.questions[index];
-
   useBackGuard(askToQuit, true);
-  useQuizKeys({ onOption: (option) => pick(question.options[option].word.id), onEnter: goOn }, !isQuitting);
+  useQuizKeys(KEYS, !isQuitting);
 
   return (
     // The footer keeps its room without Next, so that a double tap on Next never lands on an option.
-    <Screen
-      area="play"
-      ignoresTouch={!useSettled()}
-      footer={outcome && <Button label={t('quiz.next')} onPress={() => void goOn()} testID="next" />}
-    >
-      <QuizHeader index={index} total={quiz.questions.length} onQuit={askToQuit} />
-      <QuestionView question={question} lexicon={quiz.lexicon} outcome={outcome} />
+    <Screen area="play" guardsAgainstDoubleTap footer={<NextButton />}>
+      <QuizHeader onQuit={askToQuit} />
+      <QuestionView />
       <Dialog
         isOpen={isQuitting}
         title={t('quiz.quitTitle')}
         onClose={stay}
         actions={[
           { label: t('quiz.keepGoing'), kind: 'quiet', onPress: stay },
-          { label: t('quiz.quit'), kind: 'danger', onPress: () => void quitQuiz(), testID: 'confirm' },
+          { label: t('quiz.quit'), kind: 'danger', onPress: quitQuiz, testID: 'confirm' },
         ]}
       >
         <AppText tone="muted">{t('quiz.quitBody')}</AppText>

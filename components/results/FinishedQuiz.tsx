@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useSettled } from '@/hooks/useSettled';
 import { useWording } from '@/hooks/useWording';
 import { deservesCelebration } from '@/src/core/domain/scores';
 import { isCorrect } from '@/src/core/domain/session';
@@ -23,7 +22,7 @@ export function FinishedQuiz({ quiz }: { quiz: Quiz }): ReactElement {
   const { session, questions } = quiz;
   const celebrates = !useReducedMotion() && deservesCelebration(session);
   return (
-    <Screen area="play" ignoresTouch={!useSettled()} footer={<NextSteps session={session} />}>
+    <Screen area="play" guardsAgainstDoubleTap footer={<NextSteps session={session} />}>
       <Scroller>
         <Header title={t('results.title')} />
         <ScoreCard quiz={quiz} />

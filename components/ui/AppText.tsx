@@ -7,7 +7,12 @@ import { directionOf, type Language } from '@/lib/languages';
 const SIZES = { tab: 10, caption: 12, label: 14, body: 16, heading: 18, title: 20, page: 26 } as const;
 
 /** With larger text chosen, titles grow less, so that the page below them stays in view. Tabs share one row. */
-const MOST_GROWTH: Partial<Record<keyof typeof SIZES, number>> = { tab: 1, heading: 1.6, title: 1.4, page: 1.2 };
+const MOST_GROWTH: Partial<Record<keyof typeof SIZES, number>> = {
+  tab: 1,
+  heading: 1.6,
+  title: 1.4,
+  page: 1.2,
+};
 
 export const TONES = {
   ink: 'text-ink',

@@ -2,19 +2,22 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Area } from '@/constants/palettes';
+import { useJustOpened } from '@/hooks/useJustOpened';
 import { ThemeScope } from './ThemeScope';
 
 interface Props {
   area: Area;
   /** Stays at the bottom, clear of the home bar. Tabs have the tab bar there instead. */
   footer?: ReactNode;
-  ignoresTouch?: boolean;
+  /** For a screen that a button opens: it ignores the second half of a double tap on that button. */
+  guardsAgainstDoubleTap?: boolean;
   children: ReactNode;
 }
 
 /** The page: its area's accent, clear of the system's bars and the keyboard, and no wider than reads well. */
-export function Screen({ area, footer, ignoresTouch, children }: Props): ReactElement {
+export function Screen({ area, footer, guardsAgainstDoubleTap = false, children }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const ignoresTouch = useJustOpened(guardsAgainstDoubleTap);
   const side = Math.max(left, right);
   return (
     <ThemeScope area={area} role="main" style={{ flex: 1, pointerEvents: ignoresTouch ? 'none' : 'auto' }}>

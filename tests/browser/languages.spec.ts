@@ -59,7 +59,9 @@ test('Urdu mirrors the app at once and German turns it back, with history kept a
 }) => {
   const { find } = learner;
   const loaded = [];
-  page.on('request', (request) => loaded.push(...(/\/web\/([a-z]{2})-[0-9a-f]{32}/.exec(request.url())?.slice(1) ?? [])));
+  page.on('request', (request) =>
+    loaded.push(...(/\/web\/([a-z]{2})-[0-9a-f]{32}/.exec(request.url())?.slice(1) ?? [])),
+  );
   await learner.openWith(dueWords([1, 2, 3]));
   for (const [code, name, count, isMirrored] of [
     ['ur', 'urdu', '۳', true],

@@ -68,7 +68,12 @@ test('the phone’s language stands first, and a first launch forgets a token th
 
 test('class names become the theme’s colours and the area’s accent, and change at once', async () => {
   await launchPhone({ themeId: 1, mode: 'light' });
-  expect(await find('learn')).toHaveStyle({ backgroundColor: '#1D4FC4', borderRadius: 16, minHeight: 48, flexDirection: 'row' });
+  expect(await find('learn')).toHaveStyle({
+    backgroundColor: '#1D4FC4',
+    borderRadius: 16,
+    minHeight: 48,
+    flexDirection: 'row',
+  });
   await act(() => changeProfile({ themeId: 3, mode: 'dark' }));
   expect(await find('surah-1')).toHaveStyle({ backgroundColor: '#142A21' });
   expect(await find('due-status')).toHaveStyle({ color: '#9FBDAB', fontSize: 14 });

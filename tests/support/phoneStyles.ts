@@ -12,4 +12,6 @@ const COMPILE = `
     .then(({ css }) => console.log(JSON.stringify(cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 }))));
 `;
 
-injectData(JSON.parse(execFileSync(process.execPath, ['-e', COMPILE], { env: { NATIVEWIND_OS: Platform.OS } })));
+injectData(
+  JSON.parse(execFileSync(process.execPath, ['-e', COMPILE], { env: { NATIVEWIND_OS: Platform.OS } })),
+);

@@ -1,7 +1,7 @@
 import type { Cards } from '../domain/card';
 import type { Lexicon } from '../domain/lexicon';
 import type { Profile } from '../domain/profile';
-import { buildQuestions, type Question } from '../domain/questions';
+import { ADVANCED_FROM, buildQuestions, type Question } from '../domain/questions';
 import { learnedCount } from '../domain/scores';
 import type { Session } from '../domain/session';
 import { chooseWords, type QuizRequest } from '../domain/wordChoice';
@@ -27,8 +27,9 @@ export async function startQuiz(
   const words = chooseWords(request, lexicon, cards, profile.quizLength, now);
   if (words.length === 0) return null;
 
-  const mixUps = await progress.mixUpsOf(words.map((word) => word.id));
-  const questions = buildQuestions(words, { lexicon, learned: learnedCount(cards), mixUps, random });
+  const learned = learnedCount(cards);
+  const mixUps = learned >= ADVANCED_FROM ? await progress.mixUpsOf(words.map((word) => word.id)) : new Map();
+  const questions = buildQuestions(words, { lexicon, learned, mixUps, random });
   const session: Session = {
     id: device.newId(),
     mode: request.mode,

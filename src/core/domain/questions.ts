@@ -20,8 +20,19 @@ const FAMILY: Readonly<Record<WordClass, string>> = {
   adverb: 'small',
 };
 
-/** Within a tier the cheapest candidate is taken. Each cost outweighs all those below it, and chance adds up to 1. */
-const COST = Object.freeze({ unlikeLength: 32, sameRoot: -16, mixedUp: -8, lookAlike: -4, wrongSide: 2 });
+/** The cheapest word of the band is taken. Each cost outweighs all those below it, and chance adds up to 1. */
+const COST = Object.freeze({
+  inSameQuiz: 4096,
+  otherFamily: 1024,
+  otherClass: 256,
+  unlikeLength: 32,
+  sameRoot: -16,
+  mixedUp: -8,
+  lookAlike: -4,
+  wrongSide: 2,
+});
+/** The far band is long, and most of the time a few draws find a word that costs nothing. */
+const DRAWS_BEFORE_SEARCH = 100;
 /** One option is always left to chance, so that a word never settles on a set that can be memorised. */
 const PREFERRED_OPTIONS = 2;
 
@@ -55,20 +66,16 @@ export interface QuestionContext {
 
 type MeaningOf = (word: Word) => string;
 
-/** The rank band, best suited first: same class, same family, the rest, and last the quiz's other words. */
-function tiersFor(word: Word, near: boolean, asked: ReadonlySet<Word>, { words }: Lexicon): Word[][] {
-  const at = word.frequencyRank - 1;
-  const band = near
+function bandOf({ frequencyRank }: Word, near: boolean, { words }: Lexicon): Word[] {
+  const at = frequencyRank - 1;
+  return near
     ? words.slice(Math.max(0, at - NEAR_RANKS), at + NEAR_RANKS + 1)
     : words.slice(0, Math.max(0, at - FAR_RANKS)).concat(words.slice(at + FAR_RANKS + 1));
-  const tiers: Word[][] = [[], [], [], []];
-  const family = FAMILY[word.wordClass];
-  for (const other of band) {
-    if (asked.has(other)) tiers[3].push(other);
-    else if (other.wordClass === word.wordClass) tiers[0].push(other);
-    else tiers[FAMILY[other.wordClass] === family ? 1 : 2].push(other);
-  }
-  return tiers;
+}
+
+function classCost({ wordClass }: Word, other: Word): number {
+  if (other.wordClass === wordClass) return 0;
+  return FAMILY[other.wordClass] === FAMILY[wordClass] ? COST.otherClass : COST.otherFamily;
 }
 
 function lengthCost(length: number, answerLength: number, shouldBeShorter: boolean): number {
@@ -84,17 +91,33 @@ function preferenceCost(word: Word, other: Word, mixUps: MixUps): number {
   return lookAlike(word, other) ? COST.lookAlike : 0;
 }
 
-function cheapest(tiers: Word[][], costOf: (word: Word) => number, isAllowed: (word: Word) => boolean): Word {
-  for (const tier of tiers) {
-    let best: Word | undefined;
-    let lowest = Infinity;
-    for (const word of tier) {
-      const cost = costOf(word);
-      if (cost < lowest && isAllowed(word)) [best, lowest] = [word, cost];
-    }
-    if (best) return best;
+interface Slot {
+  /** Given the lowest cost so far, it may stop at any figure above that. */
+  costOf(word: Word, lowest: number): number;
+  isAllowed(word: Word): boolean;
+}
+
+function drawPerfect(band: Word[], { costOf, isAllowed }: Slot, random: Random): Word | undefined {
+  for (let draw = 0; draw < DRAWS_BEFORE_SEARCH; draw++) {
+    const word = band[Math.floor(random() * band.length)];
+    if (costOf(word, 0) === 0 && isAllowed(word)) return word;
   }
-  throw new Error('The rank band holds too few words for a fair question.');
+  return undefined;
+}
+
+function cheapest(band: Word[], { costOf, isAllowed }: Slot, random: Random): Word {
+  let best: Word | undefined;
+  let lowest = Infinity;
+  for (let index = 0; index < band.length; index++) {
+    const word = band[index];
+    let cost = costOf(word, lowest);
+    if (cost < lowest && (cost += random()) < lowest && isAllowed(word)) {
+      best = word;
+      lowest = cost;
+    }
+  }
+  if (!best) throw new Error('The rank band holds too few words for a fair question.');
+  return best;
 }
 
 function questionFor(
@@ -105,7 +128,7 @@ function questionFor(
   const inEnglish = lacksMeaning(word);
   const meaningOf: MeaningOf = inEnglish ? ({ english }) => english ?? '' : ({ meaning }) => meaning;
   const near = learned >= ADVANCED_FROM;
-  const tiers = tiersFor(word, near, asked, lexicon);
+  const band = bandOf(word, near, lexicon);
   const answerLength = meaningOf(word).length;
 
   const chosen = [word];
@@ -123,13 +146,21 @@ function questionFor(
     Array.from({ length: DISTRACTORS }, (_, slot) => slot < shorter),
     random,
   );
-  sides.forEach((shouldBeShorter, slot) => {
-    const prefers = near && slot < PREFERRED_OPTIONS;
-    const costOf = (other: Word): number =>
-      lengthCost(meaningOf(other).length, answerLength, shouldBeShorter) +
-      (prefers ? preferenceCost(word, other, mixUps) : 0) +
-      random();
-    chosen.push(cheapest(tiers, costOf, isAllowed));
+  sides.forEach((shouldBeShorter, position) => {
+    const prefers = near && position < PREFERRED_OPTIONS;
+    const costOf: Slot['costOf'] = (other, lowest) => {
+      const ofClass = classCost(word, other);
+      if (ofClass + COST.sameRoot > lowest) return ofClass;
+      const ofLength = lengthCost(meaningOf(other).length, answerLength, shouldBeShorter);
+      return (
+        ofClass +
+        ofLength +
+        (asked.has(other) ? COST.inSameQuiz : 0) +
+        (prefers ? preferenceCost(word, other, mixUps) : 0)
+      );
+    };
+    const slot = { costOf, isAllowed };
+    chosen.push((!prefers && drawPerfect(band, slot, random)) || cheapest(band, slot, random));
   });
 
   return {

@@ -32,7 +32,10 @@ async function inTransaction(connection: Connection, work: Work<unknown>): Promi
 }
 
 async function migrate(connection: Connection, steps: readonly string[]): Promise<void> {
-  await connection.execAsync('PRAGMA foreign_keys = ON');
+  // Large pages and a cache that holds a whole restore keep the calls to the disk few. In a browser each is slow.
+  await connection.execAsync(
+    'PRAGMA page_size = 16384; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA foreign_keys = ON',
+  );
   const [{ user_version: version }] = await connection.getAllAsync<{ user_version: number }>(
     'PRAGMA user_version',
     [],
