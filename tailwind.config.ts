@@ -20,6 +20,7 @@ export default {
     spacing,
     borderRadius: { xl: '12px', '2xl': '16px', '3xl': '24px', full: '9999px' },
     colors: { ...colors, transparent: 'transparent' },
-    extend: { maxWidth: { content: '720px' } },
+    // Tailwind's reset draws placeholders in gray-400, whatever the input asks for.
+    extend: { colors: { gray: { 400: colors.muted } }, maxWidth: { content: '720px' } },
   },
 } satisfies Config;

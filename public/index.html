@@ -23,6 +23,7 @@
       }
       #announcer {
         position: absolute;
+        top: 0;
         width: 1px;
         height: 1px;
         overflow: hidden;

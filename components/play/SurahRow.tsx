@@ -33,15 +33,11 @@ export const SurahRow = memo(function SurahRow({ surah, score }: SurahRowProps):
         </View>
         <ArabicText size={20}>{surah.nameArabic}</ArabicText>
       </View>
-      <AppText
-        bold
-        center
-        tone={score === null ? 'muted' : 'accent'}
-        className="min-w-9"
-        testID="surah-score"
-      >
-        {score === null ? '–' : percent(score)}
-      </AppText>
+      <View className="min-w-9">
+        <AppText bold center tone={score === null ? 'muted' : 'accent'} testID="surah-score">
+          {score === null ? '–' : percent(score)}
+        </AppText>
+      </View>
     </Pressable>
   );
 });

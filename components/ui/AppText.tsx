@@ -64,6 +64,8 @@ export function AppText({
   const style: TextStyle = {
     fontSize: length(points),
     lineHeight: length(Math.round(points * leadingOf(shown.script))),
+    // In a browser a long word would otherwise push past its row instead of breaking.
+    ...(isWeb && { minWidth: 0, maxWidth: '100%' }),
     textAlign: center ? 'center' : start,
     ...(fontFamily ? { fontFamily } : { fontWeight: bold ? '700' : '400' }),
     ...(!isWeb && { writingDirection: direction }),

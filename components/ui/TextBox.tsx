@@ -13,7 +13,7 @@ export function TextBox({ className = '', ...input }: TextInputProps): ReactElem
       {...input}
       {...(Platform.OS === 'web' && !input.value && { dir: direction })}
       placeholderTextColor={usePalette().muted}
-      className={`min-h-12 py-2.5 text-ink placeholder:text-muted ${className}`}
+      className={`min-h-12 py-2.5 text-ink ${className}`}
       style={{
         fontSize: 16,
         fontFamily: isLatinOnly ? undefined : familyFor(language.script, false),

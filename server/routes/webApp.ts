@@ -14,7 +14,8 @@ export async function webApp(app: FastifyInstance, root: string): Promise<void> 
         'cache-control',
         NEVER_CHANGES.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
-      response.setHeader('vary', 'accept, accept-encoding');
+      // Naming Accept here too would make the service worker's cache miss, and the app fail offline.
+      response.setHeader('vary', 'accept-encoding');
     },
   });
 

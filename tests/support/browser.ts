@@ -23,11 +23,13 @@ export const test = base.extend({
   },
 });
 
-/** Resolves once the service worker holds the whole app and serves this page. */
-export const installed = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', null, {
+/** Waits until the service worker serves this page, then empties the HTTP cache, which would hide its misses. */
+export async function installed(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', null, {
     timeout: 60_000,
   });
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+}
 
 /** Starts the page's clock at a moment. It runs on from there. */
 export const startClock = (page, time) => page.clock.install({ time });
