@@ -39,7 +39,8 @@ test('a suggestion is stored once, with nothing about its sender, and nothing is
   await start();
   const body = suggestion();
   const { token } = await api.signUp();
-  for (const _ of range(2)) await api.call('POST', '/suggestions', { body: { ...body, owner: 'me' }, token });
+  for (let count = 0; count < 2; count++)
+    await api.call('POST', '/suggestions', { body: { ...body, owner: 'me' }, token });
   expect(stored('SELECT * FROM suggestions')).toEqual([
     { id: body.id, type: body.type, word_id: 102, text: body.text, lang: 'en', created_at: body.createdAt },
   ]);
@@ -110,7 +111,7 @@ test('behind a trusted proxy each client has its own limits, whatever it puts in
 
 test('sign-up is limited by address', async () => {
   await start();
-  for (const _ of range(200)) await api.call('POST', '/auth/signup', { body: {} });
+  for (let count = 0; count < 200; count++) await api.call('POST', '/auth/signup', { body: {} });
   expect(await api.call('POST', '/auth/signup', { body: {} })).toMatchObject({
     status: 429,
     body: { code: 'rate_limited' },
