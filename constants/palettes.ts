@@ -96,6 +96,9 @@ export const paletteOf = (themeId: keyof typeof THEMES, scheme: Scheme, area: Ar
   accent: ACCENTS[scheme][area],
 });
 
+/** Behind a dialog, at 55%. */
+export const SCRIM = '#000000';
+
 export const SHADOWS = Object.freeze({
   tabBar: '0 -4px 10px rgba(0, 0, 0, 0.05)',
   thumb: '0 2px 4px rgba(0, 0, 0, 0.1)',

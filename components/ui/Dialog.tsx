@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCRIM } from '@/constants/palettes';
 import { TIMINGS } from '@/constants/timings';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useWording } from '@/hooks/useWording';
@@ -46,7 +47,14 @@ export function Dialog({ isOpen, title, onClose, actions, children }: Props): Re
     <Modal
       isVisible={isOpen}
       aria-label={title}
-      onBackdropPress={onClose}
+      // The library's own backdrop uses a touchable that React 19 warns about in a browser.
+      customBackdrop={
+        <View
+          style={{ flex: 1, backgroundColor: SCRIM }}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+      }
       onBackButtonPress={onClose}
       animationIn={motion.enter}
       animationOut={motion.leave}

@@ -124,6 +124,16 @@ test('keys 1–4 answer and Enter goes on, also after a click', async ({ page, l
   await expect(learner.find('counter')).toHaveText('3/10');
 });
 
+test('a tap outside the quit dialog closes it and answers nothing', async ({ page, learner }) => {
+  await learner.open();
+  await learner.find('learn').click();
+  await learner.find('quit').click();
+  await learner.find('confirm').click({ trial: true });
+  await page.mouse.click(195, 250);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(learner.find('option').first()).toBeEnabled();
+});
+
 test('the browser’s Back asks to quit, every time', async ({ page, learner }) => {
   await learner.open();
   await learner.find('learn').click();

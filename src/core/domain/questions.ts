@@ -22,9 +22,9 @@ const FAMILY: Readonly<Record<WordClass, string>> = {
 
 /** The cheapest word of the band is taken. Each cost outweighs all those below it, and chance adds up to 1. */
 const COST = Object.freeze({
-  inSameQuiz: 4096,
-  otherFamily: 1024,
-  otherClass: 256,
+  otherFamily: 4096,
+  otherClass: 1024,
+  inSameQuiz: 256,
   unlikeLength: 32,
   sameRoot: -16,
   mixedUp: -8,
