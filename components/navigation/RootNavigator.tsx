@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { useLoaded } from '@/hooks/useLoaded';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { keepOfflineCopy } from '@/lib/offlineCopy';
 import { useProfileStore } from '@/stores/profileStore';
@@ -8,25 +9,27 @@ import { resumeSuggestions } from '@/stores/suggestionStore';
 import { LATER_SCREENS } from './laterScreens';
 
 /** Gives the first screen time to be drawn before more code is loaded. */
-const WARM_UP_DELAY_MS = 150;
+const WARM_UP_DELAY_MS = 100;
 
 /** Readies what the first tap will need. A failure here shows later, when that is really needed. */
 const warmUp = (lang: string): Promise<unknown> =>
   Promise.allSettled([lexiconIn(lang), ...Object.values(LATER_SCREENS).map((screen) => screen.preload())]);
+
+/** Where the browser refuses to keep a copy, the app still works online. */
+const settleOfflineCopy = (): Promise<unknown> => Promise.allSettled([keepOfflineCopy()]);
 
 export function RootNavigator(): ReactElement {
   const isOnboarded = useProfileStore((state) => state.isOnboarded);
   const lang = useProfileStore(({ profile }) => profile.lang);
   const animation = useReducedMotion() ? 'none' : 'fade';
 
-  // Where the browser refuses, the app still works online.
-  useEffect(() => void keepOfflineCopy().catch(() => undefined), []);
+  const isCurrent = useLoaded(settleOfflineCopy);
 
   useEffect(() => {
-    if (!isOnboarded) return;
+    if (!isOnboarded || !isCurrent) return;
     const timer = setTimeout(() => void warmUp(lang).then(resumeSuggestions), WARM_UP_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isOnboarded, lang]);
+  }, [isOnboarded, isCurrent, lang]);
 
   return (
     <Stack
