@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { paletteOf, type Area, type Palette, type Scheme } from '@/constants/palettes';
 import type { Profile } from '@/src/core/domain/profile';
 import { useProfileStore } from '@/stores/profileStore';
@@ -11,9 +11,16 @@ export const ThemeContext = createContext<{ area: Area; palette: Palette }>({
 
 export const useThemeId = (): Profile['themeId'] => useProfileStore(({ profile }) => profile.themeId);
 
+/** In a browser, useColorScheme would miss a change made while its tab was out of view. */
+function watchAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useScheme(): Scheme {
   const mode = useProfileStore(({ profile }) => profile.mode);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system =
+    useSyncExternalStore(watchAppearance, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
   return mode === 'system' ? system : mode;
 }
 

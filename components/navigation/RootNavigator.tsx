@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -18,6 +18,9 @@ const warmUp = (lang: string): Promise<unknown> =>
 /** Where the browser refuses to keep a copy, the app still works online. */
 const settleOfflineCopy = (): Promise<unknown> => Promise.allSettled([keepOfflineCopy()]);
 
+/** The navigators paint nothing, so the page colour shows through and a new theme does not redraw them. */
+const SEE_THROUGH = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
+
 export function RootNavigator(): ReactElement {
   const isOnboarded = useProfileStore((state) => state.isOnboarded);
   const lang = useProfileStore(({ profile }) => profile.lang);
@@ -32,17 +35,17 @@ export function RootNavigator(): ReactElement {
   }, [isOnboarded, isCurrent, lang]);
 
   return (
-    <Stack
-      screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: 'transparent' } }}
-    >
-      <Stack.Protected guard={isOnboarded}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="quiz" options={{ gestureEnabled: false }} />
-        <Stack.Screen name="results" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isOnboarded}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={SEE_THROUGH}>
+      <Stack screenOptions={{ headerShown: false, animation }}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="quiz" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="results" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }

@@ -11,7 +11,6 @@ const isWeb = Platform.OS === 'web';
 const STILL = {
   headerShown: false,
   freezeOnBlur: true,
-  sceneStyle: { backgroundColor: 'transparent' },
   animation: 'none',
 } as const;
 const SHIFTING = {

@@ -29,11 +29,8 @@ export function Lesson({ word, lexicon, box, mistakenFor }: Props): ReactElement
   return (
     <>
       {mistakenFor && (
-        <View
-          testID="mistaken-for"
-          className="flex-row flex-wrap items-center justify-between rounded-2xl bg-control px-4"
-        >
-          <AppText className="shrink">{t('quiz.yourPick')}</AppText>
+        <View testID="mistaken-for" className="flex-row items-center rounded-2xl bg-control px-4">
+          <AppText className="flex-1 py-2">{t('quiz.yourPick')}</AppText>
           <ArabicText size={22} tone="bad" headword={mistakenFor.arabic} />
         </View>
       )}

@@ -53,8 +53,8 @@ export function AppText({
   const shown = language ?? wording.language;
   const direction = directionOf(shown);
   const fontFamily = familyFor(shown.script, bold);
-  // Naskh is small for its size.
-  const points = SIZES[size] + (shown.script === 'Arabic' ? 1 : 0);
+  // Naskh and Thaana are small for their size.
+  const points = SIZES[size] + (fontFamily ? Math.round(SIZES[size] / 9) : 0);
   const mostGrowth = MOST_GROWTH[size] ?? 2;
   // A browser's text size setting reaches only lengths in rem.
   const length = (value: number): number =>

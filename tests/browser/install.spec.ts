@@ -48,6 +48,14 @@ test('a setting that cannot be saved is reported and taken back', async ({ page,
   await expect(learner.find('choice-10')).toBeChecked();
 });
 
+test('System mode follows a change made while a tab was out of view', async ({ page, learner }) => {
+  await learner.open();
+  await learner.tab('profile');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await learner.tab('play');
+  await expect(learner.find('surah-1')).toHaveCSS('background-color', 'rgb(30, 41, 59)');
+});
+
 test('any address opens a screen, and files come compressed', async ({ page, server, learner }) => {
   await learner.open();
   for (const [path, id] of [
