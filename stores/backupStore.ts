@@ -6,6 +6,7 @@ import { asFailure, type Failure } from '@/src/core/domain/failure';
 import { online, type OnlineServices } from '@/src/core/infrastructure/wiring';
 import { changeProfile, useProfileStore } from './profileStore';
 import { useProgressStore } from './progressStore';
+import { forgetQuiz } from './quizStore';
 
 export type { Account, OtherBackup };
 
@@ -45,8 +46,10 @@ async function perform(
   }
 }
 
-export const loadAccount = (): Promise<void> =>
-  perform(async (services) => ({ account: await services.loadAccount(services.device) }));
+export async function loadAccount(): Promise<void> {
+  if (getState().account !== undefined) return;
+  await perform(async (services) => ({ account: await services.loadAccount(services.device) }));
+}
 
 export const enter = (entry: Entry, credentials: Credentials): Promise<void> =>
   perform(async (services) => {
@@ -92,6 +95,8 @@ export const replaceBackup = (): Promise<void> => perform(upload);
 export const restore = (): Promise<void> =>
   perform(async (services, { token }) => {
     const { profile, cards } = await services.restore(services.device, token);
+    // A quiz begun while the record was downloading belongs to the progress that is now gone.
+    forgetQuiz();
     useProgressStore.setState({ cards });
     useProfileStore.setState({ profile });
     return { success: { kind: 'restored' } };

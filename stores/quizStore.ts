@@ -74,10 +74,12 @@ export async function goOn(): Promise<void> {
   setState({ quiz: { ...quiz, session: outcome.session }, outcome: null });
 }
 
+export const forgetQuiz = (): void => setState({ quiz: null, outcome: null });
+
 /** Always leaves. If a write fails the learner is told, and the next launch closes the session. */
 export async function quitQuiz(): Promise<void> {
   const { outcome } = getState();
   if (outcome) await ensureWritten(outcome);
   await orNotify('save_failed', () => device.progress.abandonSessions());
-  setState({ quiz: null, outcome: null });
+  forgetQuiz();
 }

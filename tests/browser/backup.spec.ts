@@ -75,6 +75,21 @@ test('a refusal is explained, a revoked token asks to sign in again, and the acc
   await expect(find('due-count')).toHaveText('1');
 });
 
+test('a slow restore ends a quiz that was begun meanwhile', async ({ page, learner }) => {
+  const { find } = learner;
+  await learner.openWith(dueWords([1, 2]));
+  let release;
+  await page.route('**/backup', (route) => void (release = () => route.continue()));
+  await learner.tab('backup');
+  await find('restore').click();
+  await find('confirm').click();
+  await learner.tab('play');
+  await find('review').click();
+  await learner.answer([true]);
+  await release();
+  await expect(find('due-count')).toHaveText('2');
+});
+
 test('answers on either side of the clock change stand on their own dates among 14', async ({
   page,
   learner,
