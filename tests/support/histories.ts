@@ -7,7 +7,6 @@ import { defaultProfile } from '../../src/core/domain/profile';
 import { backupRecord } from './api';
 
 export const NOW = Date.UTC(2027, 2, 1, 9);
-export const WORD_COUNT = 1934;
 
 export const range = (count, first = 1) => Array.from({ length: count }, (_, index) => first + index);
 
